@@ -1,0 +1,47 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+};
+
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'victory',
+];
+
+/** Component tests run once under each phone preset. */
+function createPhoneProject(system) {
+  return {
+    ...shared,
+    displayName: system,
+    preset: `jest-expo/${system}`,
+    testMatch: ['**/*.test.jsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPhonePreset.js'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.js'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/emulator/'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNode.js'],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
