@@ -1,0 +1,1 @@
+export const chatReports = {} as const;

@@ -1,0 +1,1 @@
+export const witnessing = {} as const;

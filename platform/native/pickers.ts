@@ -1,0 +1,24 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+import type { Pickers } from '@/platform/pickers';
+
+import { DateTimeInput } from './DateTimeInput';
+import { toByteSource } from './files';
+
+export const pickers: Pickers = {
+  async pickDocument() {
+    // Providers report unreliable MIME types for .csv and .sheaf, so the caller checks the content.
+    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return {
+      ...toByteSource(file),
+      fileName: asset.name,
+      async dispose() {
+        if (file.exists) file.delete();
+      },
+    };
+  },
+  DateTimeInput,
+};

@@ -1,0 +1,31 @@
+export type SqlValue = string | number | null;
+
+export interface SqlStatement {
+  /** Runs the statement to completion and returns its rows, if any. */
+  execute(parameters: readonly SqlValue[]): Promise<unknown[]>;
+  finalize(): Promise<void>;
+}
+
+/** One SQLite connection. The caller serializes access; errors contain SQLite's message. */
+export interface SqlConnection {
+  prepare(sql: string): Promise<SqlStatement>;
+  executeScript(sql: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface SqlProvider {
+  /** Opens or creates `databaseName` under a raw 256-bit key. A wrong key fails on the first read. */
+  openEncrypted(databaseName: string, keyHex: string): Promise<SqlConnection>;
+  hasDatabase(databaseName: string): Promise<boolean>;
+  /** Deletes a closed database and its journal files. Does nothing if it is absent. */
+  deleteDatabase(databaseName: string): Promise<void>;
+}
+
+export class EncryptionUnavailableError extends Error {
+  constructor() {
+    super('PRAGMA cipher_version returned no row: SQLite was built without SQLCipher');
+  }
+}
+
+/** Suffixes that SQLite appends to a database name for the files that belong to it. */
+export const DATABASE_FILE_SUFFIXES = ['-wal', '-shm', '-journal', ''];
