@@ -1,0 +1,5 @@
+import type { ActivityEntry } from '@/domain/activity';
+
+export interface ActivityTables {
+  activityEntries: ActivityEntry;
+}

@@ -1,0 +1,1 @@
+export type BibleTables = Record<never, never>;

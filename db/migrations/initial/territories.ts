@@ -1,0 +1,1 @@
+export const TERRITORIES_SQL = '';

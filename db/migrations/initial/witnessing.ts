@@ -1,0 +1,1 @@
+export const WITNESSING_SQL = '';

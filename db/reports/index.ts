@@ -1,0 +1,3 @@
+export * from './monthlyChanges';
+export * from './monthRecords';
+export * from './totals';

@@ -1,0 +1,10 @@
+interface SettingRow {
+  key: string;
+  /** A JSON object. */
+  value: string;
+}
+
+export interface SettingTables {
+  settings: SettingRow;
+  deviceSettings: SettingRow;
+}

@@ -1,0 +1,1 @@
+export type TerritoryTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type WitnessingTables = Record<never, never>;

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import { t } from '@/constants/text';
+import { formatMonth } from '@/domain/dates';
+import { optionalNameSchema } from '@/domain/validation';
+
+import type { MonthReport, ReportFigures } from './reportFigures';
+
+export const REPORT_LINES = [
+  'participated',
+  'hours',
+  'studies',
+  'credit',
+  'returnVisits',
+  'placements',
+  'videos',
+  'comment',
+] as const;
+export type ReportLine = (typeof REPORT_LINES)[number];
+
+export const reportTemplateSchema = z.object({
+  reporterName: optionalNameSchema,
+  hiddenLines: z.array(z.enum(REPORT_LINES)).default([]),
+});
+
+export type ReportTemplate = z.output<typeof reportTemplateSchema>;
+
+type ReportContent = Pick<MonthReport, 'month' | 'role' | 'figures'>;
+
+function formatHours(totalMinutes: number, isRemainderCarried: boolean): string {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (minutes === 0) return String(hours);
+  return t(isRemainderCarried ? 'reports.text.hoursWithCarry' : 'reports.text.hoursWithRemainder', {
+    hours,
+    minutes,
+  });
+}
+
+export function formatReportValue(figures: ReportFigures, line: ReportLine): string {
+  if (line === 'participated') return t(figures.participated ? 'common.yes' : 'common.no');
+  if (line === 'hours') return formatHours(figures.minutes, figures.carriedOutMinutes > 0);
+  if (line === 'credit') return formatHours(figures.creditMinutes, false);
+  return String(figures[line]);
+}
+
+function hasContent({ role, figures }: ReportContent, line: ReportLine): boolean {
+  if (line === 'participated' || line === 'studies') return true;
+  if (line === 'hours') return figures.minutes > 0 || role !== 'publisher';
+  return Boolean(line === 'credit' ? figures.creditMinutes : figures[line]);
+}
+
+export function buildReportText(
+  report: ReportContent,
+  { reporterName, hiddenLines }: ReportTemplate,
+): string {
+  const lines = REPORT_LINES.filter((line) => !hiddenLines.includes(line) && hasContent(report, line));
+  return [
+    t('reports.text.title', { month: formatMonth(report.month) }),
+    ...(reporterName ? [`${t('reports.text.name')}: ${reporterName}`] : []),
+    ...lines.map((line) => `${t(`reports.lines.${line}`)}: ${formatReportValue(report.figures, line)}`),
+  ].join('\n');
+}

@@ -1,0 +1,2 @@
+export * from './fieldSchemas';
+export * from './ValidationError';
