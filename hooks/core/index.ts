@@ -1,0 +1,3 @@
+export * from './contexts';
+export * from './queries';
+export * from './time';

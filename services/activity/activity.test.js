@@ -1,0 +1,72 @@
+import { getElapsedMs } from '@/domain/activity';
+import { getMonthTotals } from '@/services/reports';
+import { listDayVisits, saveReturnVisit, saveVisit } from '@/services/visits';
+import { createTestContext } from '@/tests/support/testContext';
+
+import { deleteEntry, getEntry, getTimer, pauseTimer, saveEntry, startTimer } from '.';
+
+const date = '2027-01-10';
+let context;
+beforeEach(async () => (context = await createTestContext()));
+
+test.each([
+  [{ minutes: 0 }, 'minutes'],
+  [{ minutes: 1441 }, 'minutes'],
+  [{ hours: 24, minutes: 1 }, 'minutes'],
+  [{ hours: '1.5' }, 'hours'],
+  [{ placements: -1 }, 'placements'],
+  [{ videos: 'two' }, 'videos'],
+  [{ date: '2027-01-16' }, 'date'],
+  [{ date: '2026-02-30' }, 'date'],
+])('saveEntry rejects %j on field %s', async (fields, fieldName) => {
+  await expect(saveEntry(context, { date, minutes: 30, ...fields })).rejects.toMatchObject({ fieldName });
+  expect((await getMonthTotals(context, '2027-01')).fieldMinutes).toBe(0);
+});
+
+test('the daily limit counts other entries and excludes the edited one', async () => {
+  const entryId = await saveEntry(context, { date, minutes: 1400 });
+  await expect(saveEntry(context, { date, minutes: 60, kind: 'credit' })).rejects.toThrow(
+    'limit of 24 hours',
+  );
+  await saveEntry(context, { date, minutes: 1440 }, { entryId });
+  expect((await getEntry(context, entryId)).minutes).toBe(1440);
+});
+
+test('concurrent saves cannot exceed the daily limit together', async () => {
+  const results = await Promise.allSettled([1, 2].map(() => saveEntry(context, { date, minutes: 1000 })));
+  expect(results.map((result) => result.status)).toEqual(['fulfilled', 'rejected']);
+});
+
+test('linked visits follow the date of their entry and outlive it', async () => {
+  const returnVisitIds = [await saveReturnVisit(context, { label: 'Ana' })];
+  const entryId = await saveEntry(context, { date, minutes: 30, returnVisitIds });
+  await saveEntry(context, { date: '2026-12-31', minutes: 30, returnVisitIds }, { entryId });
+  await deleteEntry(context, entryId);
+  expect(await listDayVisits(context, date)).toEqual([]);
+  expect(await listDayVisits(context, '2026-12-31')).toMatchObject([{ label: 'Ana', entryId: null }]);
+});
+
+test('a visit recorded from the list and then linked to an entry counts once', async () => {
+  const returnVisitId = await saveReturnVisit(context, { label: 'Ana' });
+  await saveVisit(context, returnVisitId, { date, note: 'Psalm 37' });
+  const entryId = await saveEntry(context, { date, minutes: 30, returnVisitIds: [returnVisitId] });
+  expect(await listDayVisits(context, date)).toMatchObject([{ note: 'Psalm 37', entryId }]);
+  await saveEntry(context, { date, minutes: 30 }, { entryId });
+  expect(await listDayVisits(context, date)).toMatchObject([{ note: 'Psalm 37', entryId: null }]);
+});
+
+test('the timer excludes pauses, keeps its start day, and resets when its entry is saved', async () => {
+  for (const [time, changeTimer] of [
+    ['15T23:00', startTimer],
+    ['15T23:20', pauseTimer],
+    ['15T23:50', startTimer],
+    ['16T00:15', pauseTimer],
+  ]) {
+    context.device.currentTime = new Date(`2027-01-${time}`);
+    await changeTimer(context);
+  }
+  const timer = await getTimer(context);
+  expect([timer.date, getElapsedMs(timer, 0)]).toEqual(['2027-01-15', 45 * 60_000]);
+  await saveEntry(context, { date, minutes: 45 }, { isFromTimer: true });
+  expect((await getTimer(context)).date).toBeNull();
+});

@@ -1,0 +1,4 @@
+export * from './monthInputs';
+export * from './monthReport';
+export * from './roles';
+export * from './shareReport';

@@ -1,0 +1,3 @@
+export { SchemaVersionError } from '@/db/openDatabase';
+
+export * from './openStorage';

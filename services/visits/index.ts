@@ -1,0 +1,2 @@
+export * from './returnVisits';
+export * from './visits';

@@ -1,0 +1,89 @@
+import type { Page } from '@/db/queries';
+import type { Database } from '@/db/schema';
+import {
+  deleteVisitRow,
+  insertVisit,
+  type NamedVisit,
+  selectDayVisits,
+  selectReturnVisit,
+  selectVisit,
+  selectVisitHistory,
+  updateNextVisit,
+  updateVisit,
+} from '@/db/visits';
+import { assertNotFuture } from '@/domain/activity';
+import type { Day, LocalDateTime } from '@/domain/dates';
+import { parseInput } from '@/domain/validation';
+import {
+  getRemainingNextVisit,
+  toNextVisitAt,
+  type Visit,
+  type VisitInput,
+  visitSchema,
+} from '@/domain/visits';
+import { commitChange, getToday, type ServiceContext } from '@/services/context';
+
+export async function clearFulfilledNextVisit(
+  transaction: Database,
+  visit: Pick<Visit, 'returnVisitId' | 'date' | 'outcome'>,
+): Promise<void> {
+  const nextVisitAt = (await selectReturnVisit(transaction, visit.returnVisitId))?.nextVisitAt ?? null;
+  if (getRemainingNextVisit(nextVisitAt, visit) !== nextVisitAt)
+    await updateNextVisit(transaction, visit.returnVisitId, null);
+}
+
+/** Records a visit, or replaces `visitId`, and returns its id. */
+export async function saveVisit(
+  context: ServiceContext,
+  returnVisitId: string,
+  input: VisitInput,
+  visitId?: string,
+): Promise<string> {
+  const { nextVisit, ...fields } = parseInput(visitSchema, input);
+  const id = visitId ?? context.platform.cryptography.createUuid();
+  await commitChange(context, ['visits', 'returnVisits'], async (transaction) => {
+    const previous = visitId ? await selectVisit(transaction, visitId) : null;
+    if (fields.date !== previous?.date) assertNotFuture(fields.date, getToday(context));
+    if (previous) {
+      const isStillLinked = fields.date === previous.date && fields.outcome === 'visited';
+      await updateVisit(transaction, id, { ...fields, entryId: isStillLinked ? previous.entryId : null });
+    } else {
+      await insertVisit(transaction, { ...fields, id, returnVisitId, entryId: null });
+      await clearFulfilledNextVisit(transaction, { ...fields, returnVisitId });
+    }
+    if (nextVisit) await updateNextVisit(transaction, returnVisitId, toNextVisitAt(nextVisit));
+  });
+  return id;
+}
+
+export function deleteVisit(context: ServiceContext, visitId: string): Promise<void> {
+  return commitChange(context, ['visits'], (transaction) => deleteVisitRow(transaction, visitId));
+}
+
+/** Deletes a visit that was just recorded and restores the appointment that it fulfilled. */
+export function undoVisit(
+  context: ServiceContext,
+  visitId: string,
+  previous: { id: string; nextVisitAt: LocalDateTime | null },
+): Promise<void> {
+  return commitChange(context, ['visits', 'returnVisits'], async (transaction) => {
+    await deleteVisitRow(transaction, visitId);
+    await updateNextVisit(transaction, previous.id, previous.nextVisitAt);
+  });
+}
+
+export function getVisit({ database }: ServiceContext, visitId: string): Promise<Visit | null> {
+  return selectVisit(database, visitId);
+}
+
+export function listVisitHistory(
+  { database }: ServiceContext,
+  returnVisitId: string,
+  page: Page,
+): Promise<Visit[]> {
+  return selectVisitHistory(database, returnVisitId, page);
+}
+
+export function listDayVisits({ database }: ServiceContext, date: Day): Promise<NamedVisit[]> {
+  return selectDayVisits(database, { date });
+}
