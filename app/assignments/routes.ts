@@ -1,0 +1,5 @@
+import type { ScreenGetters } from '@/app/navigation/screenTypes';
+
+export type AssignmentsRoutes = Record<never, never>;
+
+export const assignmentsScreens: ScreenGetters<AssignmentsRoutes> = {};

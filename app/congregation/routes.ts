@@ -1,0 +1,5 @@
+import type { ScreenGetters } from '@/app/navigation/screenTypes';
+
+export type CongregationRoutes = Record<never, never>;
+
+export const congregationScreens: ScreenGetters<CongregationRoutes> = {};

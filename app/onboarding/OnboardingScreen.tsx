@@ -1,0 +1,63 @@
+import { useState } from 'react';
+
+import { ROLE_OPTIONS } from '@/components/reports/roleOptions';
+import { ModuleSelector } from '@/components/settings/ModuleSelector';
+import {
+  AppText,
+  BrandMark,
+  Button,
+  Choices,
+  HeroCard,
+  Row,
+  Screen,
+  SectionTitle,
+  useActionRunner,
+} from '@/components/ui';
+import { t } from '@/constants/text';
+import type { Role } from '@/domain/roles';
+import { MODULES_BY_MODE, type ModuleSelection } from '@/domain/settings';
+import { useCompleteOnboarding } from '@/hooks/settings';
+
+export function OnboardingScreen() {
+  const [selection, setSelection] = useState<ModuleSelection>({
+    mode: 'simple',
+    modules: MODULES_BY_MODE.simple,
+  });
+  const [role, setRole] = useState<Role>('publisher');
+  const completeOnboarding = useCompleteOnboarding();
+  const runAction = useActionRunner();
+  return (
+    <Screen
+      kind="standalone"
+      title={t('settings.onboarding.title')}
+      footer={
+        <Button
+          label={t('settings.onboarding.start')}
+          onPress={() => runAction(() => completeOnboarding({ ...selection, role }))}
+        />
+      }
+    >
+      <HeroCard>
+        <Row>
+          <BrandMark size={72} />
+          <AppText variant="heading" color="onHeader" isFlexible>
+            {t('settings.onboarding.tagline')}
+          </AppText>
+        </Row>
+      </HeroCard>
+      <SectionTitle title={t('settings.onboarding.role')} />
+      <Choices
+        layout="chips"
+        label={t('reports.role.role')}
+        options={ROLE_OPTIONS}
+        value={role}
+        onChange={setRole}
+      />
+      <SectionTitle title={t('settings.onboarding.modules')} />
+      <ModuleSelector value={selection} onChange={setSelection} />
+      <AppText variant="caption" color="secondaryText">
+        {t('settings.onboarding.changeLater')}
+      </AppText>
+    </Screen>
+  );
+}

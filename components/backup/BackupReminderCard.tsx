@@ -1,0 +1,3 @@
+export function BackupReminderCard() {
+  return null;
+}

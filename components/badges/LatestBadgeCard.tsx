@@ -1,0 +1,3 @@
+export function LatestBadgeCard() {
+  return null;
+}

@@ -1,0 +1,5 @@
+export * from './DateTimeField';
+export * from './fields';
+export * from './FormScreen';
+export * from './StepperField';
+export * from './useEditorForm';

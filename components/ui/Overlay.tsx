@@ -1,0 +1,77 @@
+import { Portal, PortalHost, PortalProvider } from '@gorhom/portal';
+import {
+  createContext,
+  type Dispatch,
+  type PropsWithChildren,
+  type SetStateAction,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+
+import { usePlatform, useRequiredContext } from '@/hooks/core';
+import { useTheme } from '@/hooks/preferences';
+
+const OverlayCountContext = createContext<[number, Dispatch<SetStateAction<number>>] | null>(null);
+
+export function useIsOverlayOpen(): boolean {
+  return useRequiredContext(OverlayCountContext, 'OverlayProvider')[0] > 0;
+}
+
+export function OverlayProvider({ children }: PropsWithChildren) {
+  return (
+    <OverlayCountContext value={useState(0)}>
+      <PortalProvider shouldAddRootHost={false}>{children}</PortalProvider>
+    </OverlayCountContext>
+  );
+}
+
+/**
+ * Draws sheets and dialogs above `children`, inside the app's view tree. React Native's `Modal`
+ * opens a separate window, which the lock could not hide.
+ */
+export function OverlayHost({ children }: PropsWithChildren) {
+  return (
+    <>
+      <View aria-hidden={useIsOverlayOpen()} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+      <PortalHost name="root" />
+    </>
+  );
+}
+
+/** A modal layer, open while mounted. `children` render at the host, outside the navigator's contexts. */
+export function Overlay({ onDismiss, children }: PropsWithChildren<{ onDismiss(): void }>) {
+  const { colors } = useTheme();
+  const [, setOverlayCount] = useRequiredContext(OverlayCountContext, 'OverlayProvider');
+  const handleBackPress = useEffectEvent(onDismiss);
+  const { backButton } = usePlatform();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    setOverlayCount((count) => count + 1);
+    const unsubscribe = backButton.subscribe(() => handleBackPress());
+    return () => {
+      setOverlayCount((count) => count - 1);
+      unsubscribe();
+    };
+  }, [backButton, setOverlayCount]);
+
+  return (
+    <Portal>
+      <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onDismiss}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+        />
+        {children}
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { t } from '@/constants/text';
+import { BRAND_COLORS, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/preferences';
+
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { Column, Row } from './Layout';
+
+export interface ScreenProps {
+  title: string;
+  /** A `stack` screen has a Back button and a `tab` screen a Settings button. A `standalone` screen needs no navigator. */
+  kind?: 'stack' | 'tab' | 'standalone';
+  /** `<IconButton variant="header">` elements. */
+  headerActions?: ReactNode;
+  /** Fixed under the header, such as a search bar. */
+  toolbar?: ReactNode;
+  /** Fixed at the bottom and above the keyboard, for the main action. */
+  footer?: ReactNode;
+  /** False when the content scrolls by itself. */
+  isScrollable?: boolean;
+}
+
+function NavigationButton({ kind }: { kind: 'stack' | 'tab' }) {
+  const navigation = useNavigation();
+  if (kind === 'stack')
+    return (
+      <IconButton variant="header" icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
+    );
+  return (
+    <IconButton
+      variant="header"
+      icon="settings-outline"
+      label={t('settings.title')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+}
+
+export function Screen({
+  title,
+  kind = 'stack',
+  headerActions,
+  toolbar,
+  footer,
+  isScrollable = true,
+  children,
+}: PropsWithChildren<ScreenProps>) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The tab bar already covers the bottom inset.
+  const bottomInset = kind === 'tab' ? 0 : insets.bottom;
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+      <LinearGradient colors={BRAND_COLORS.headerGradient} style={[sideInsets, { paddingTop: insets.top }]}>
+        <Row gap="sm" style={[styles.column, styles.header]}>
+          <View style={styles.headerSide}>{kind !== 'standalone' && <NavigationButton kind={kind} />}</View>
+          <AppText variant="heading" role="heading" color="onHeader" align="center" isFlexible>
+            {title}
+          </AppText>
+          <Row gap="sm" style={styles.headerSide}>
+            {headerActions}
+          </Row>
+        </Row>
+      </LinearGradient>
+      <View style={[styles.fill, sideInsets, !footer && { paddingBottom: bottomInset }]}>
+        {toolbar ? (
+          <Column gap="sm" style={[styles.column, styles.toolbar]}>
+            {toolbar}
+          </Column>
+        ) : null}
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            bottomOffset={footerHeight + SPACING.xl}
+            extraKeyboardSpace={-bottomInset}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.scrollContent]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={[styles.fill, styles.column]}>{children}</View>
+        )}
+      </View>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          style={[
+            styles.footer,
+            sideInsets,
+            { paddingBottom: bottomInset, backgroundColor: colors.surface, borderTopColor: colors.divider },
+          ]}
+        >
+          <Column
+            gap="sm"
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.column, styles.footerContent]}
+          >
+            {footer}
+          </Column>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  header: { minHeight: 64, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  headerSide: { minWidth: MIN_TOUCH_SIZE },
+  toolbar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  scrollContent: { flexGrow: 1, padding: SPACING.lg, gap: SPACING.md },
+  footer: { borderTopWidth: 1 },
+  footerContent: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

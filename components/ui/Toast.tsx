@@ -1,0 +1,97 @@
+import { createContext, type PropsWithChildren, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { t } from '@/constants/text';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useRequiredContext } from '@/hooks/core';
+import { useTheme } from '@/hooks/preferences';
+import { getErrorMessage } from '@/services/errors';
+
+import { AppText } from './AppText';
+import { Row } from './Layout';
+import { useIsOverlayOpen } from './Overlay';
+import { Touchable } from './Touchable';
+
+const DURATION_MS = 4000;
+const UNDO_DURATION_MS = 7000;
+/** Clears the tab bar and a one-row footer. */
+const BOTTOM_OFFSET = 84;
+
+interface ToastOptions {
+  message: string;
+  undo?(): Promise<unknown>;
+}
+
+const ToastContext = createContext<((options: ToastOptions) => void) | null>(null);
+
+export const useShowToast = () => useRequiredContext(ToastContext, 'ToastProvider');
+
+export function ToastProvider({ children }: PropsWithChildren) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+
+  // A toast would cover the buttons of a sheet that opens under it.
+  const isOverlayOpen = useIsOverlayOpen();
+  const [wasOverlayOpen, setWasOverlayOpen] = useState(false);
+  if (isOverlayOpen !== wasOverlayOpen) {
+    setWasOverlayOpen(isOverlayOpen);
+    if (isOverlayOpen) setToast(null);
+  }
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(() => setToast(null), toast.undo ? UNDO_DURATION_MS : DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  function handleUndo() {
+    setToast(null);
+    toast?.undo?.().catch((error) => setToast({ message: getErrorMessage(error) }));
+  }
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <KeyboardStickyView
+          pointerEvents="box-none"
+          style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+        >
+          <Row role="status" style={[styles.pill, { backgroundColor: colors.toast }]}>
+            <AppText variant="label" color="onHeader" style={styles.message}>
+              {toast.message}
+            </AppText>
+            {toast.undo && (
+              <Touchable onPress={handleUndo}>
+                <AppText variant="label" color="gold" align="center">
+                  {t('common.undo')}
+                </AppText>
+              </Touchable>
+            )}
+          </Row>
+        </KeyboardStickyView>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+  },
+  pill: {
+    maxWidth: '100%',
+    borderRadius: RADIUS.sheet,
+    paddingHorizontal: 20,
+    boxShadow: '0 3px 10px rgba(0, 0, 0, 0.3)',
+    pointerEvents: 'box-none',
+  },
+  message: { flexShrink: 1, paddingVertical: SPACING.md, pointerEvents: 'none' },
+});

@@ -1,0 +1,44 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import type { PagedQueryState } from '@/hooks/core';
+
+import { Column } from './Layout';
+import { QueryView } from './QueryView';
+
+interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+  query: PagedQueryState<Item>;
+  header?: ReactNode;
+  emptyState: ReactElement;
+}
+
+function ItemSeparator() {
+  return <View style={styles.separator} />;
+}
+
+/** A list with loading, error and empty states, and paging. Put it in a `<Screen isScrollable={false}>`. */
+export function VirtualList<Item>({ query, header, emptyState, ...props }: VirtualListProps<Item>) {
+  return (
+    <FlashList
+      data={query.isError ? [] : query.data}
+      onEndReached={query.loadNextPage}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+      ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
+      ItemSeparatorComponent={ItemSeparator}
+      // Anchoring would scroll an item inserted at the top out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg },
+  header: { paddingBottom: SPACING.md },
+  separator: { height: SPACING.sm },
+});
