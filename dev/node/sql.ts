@@ -1,0 +1,54 @@
+import Sqlite from 'better-sqlite3-multiple-ciphers';
+import { existsSync, mkdirSync, rmSync } from 'node:fs';
+import path from 'node:path';
+
+import { DATABASE_FILE_SUFFIXES, type SqlConnection, type SqlProvider } from '@/platform/sql';
+
+/**
+ * The addon keeps the error class of the first module registry that loaded it. Rethrowing gives each
+ * Jest test file an `Error` of its own realm.
+ */
+async function callSqlite<Result>(operation: () => Result): Promise<Result> {
+  try {
+    return operation();
+  } catch (error) {
+    throw new Error((error as Error).message, { cause: error });
+  }
+}
+
+function toConnection(database: Sqlite.Database): SqlConnection {
+  return {
+    async prepare(source) {
+      const statement = await callSqlite(() => database.prepare(source));
+      return {
+        execute: (parameters) =>
+          callSqlite(() => {
+            if (statement.reader) return statement.all(parameters);
+            statement.run(parameters);
+            return [];
+          }),
+        finalize: async () => {},
+      };
+    },
+    executeScript: (source) => callSqlite(() => void database.exec(source)),
+    close: () => callSqlite(() => void database.close()),
+  };
+}
+
+export function createSqlProvider(rootDirectory: string): SqlProvider {
+  const directory = path.join(rootDirectory, 'documents/SQLite');
+  return {
+    async openEncrypted(databaseName, keyHex) {
+      mkdirSync(directory, { recursive: true });
+      const database = new Sqlite(path.join(directory, databaseName));
+      // `legacy = 4` selects the file format of SQLCipher 4, which the phone writes.
+      database.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${keyHex}'"`);
+      return toConnection(database);
+    },
+    hasDatabase: async (databaseName) => existsSync(path.join(directory, databaseName)),
+    async deleteDatabase(databaseName) {
+      for (const suffix of DATABASE_FILE_SUFFIXES)
+        rmSync(path.join(directory, databaseName + suffix), { force: true });
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { SampleOptions } from './sampleSizes';
+
+export async function insertBadgeSamples(_options: SampleOptions): Promise<void> {}

@@ -1,0 +1,3 @@
+import { serveWebBuild } from '@/dev/webBuild';
+
+void serveWebBuild(Number(process.argv[2]));

@@ -1,0 +1,15 @@
+import { createServer, type Server } from 'node:http';
+import sirv from 'sirv';
+
+import { runExpo } from './expoCli';
+
+/** Writes a production build of the dev entry to `dev/dist`. */
+export function buildWeb(stdout?: 'ignore'): void {
+  runExpo(['export', 'dev', '--platform', 'web'], stdout);
+}
+
+/** Port 0 selects a free port. */
+export function serveWebBuild(port: number): Promise<Server> {
+  const server = createServer(sirv('dev/dist', { dev: true }));
+  return new Promise((resolve) => server.listen(port, 'localhost', () => resolve(server)));
+}

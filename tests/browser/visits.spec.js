@@ -1,0 +1,46 @@
+import { expect, test } from './support/fixtures';
+
+test('a due visit shows on Home, is recorded in two taps, and can be undone', async ({ app }) => {
+  await app.onboard();
+  await app.addPerson('Ana Reis', { 'Next visit': '2027-01-12' });
+  await expect(app.getText('Overdue: Tue 12 Jan')).toBeVisible();
+  await app.tap('Record a visit: Ana Reis');
+  await app.tap('Visited');
+  await app.expectValues({ 'Return visits': 1 });
+  await expect(app.getControl('Record a visit: Ana Reis')).toBeHidden();
+  await app.tap('Undo');
+  await app.tap('Record a visit: Ana Reis');
+  await app.tap('Not at home');
+  await expect(app.getText('Recorded as not at home')).toBeVisible();
+  await app.expectValues({ 'Return visits': 0 });
+});
+
+test('a person is searched, edited, visited and deleted', async ({ app }) => {
+  await app.onboard();
+  await app.tap('All people');
+  await app.addPerson('José Álvarez', { 'Next visit': '2027-01-16' });
+  await app.addPerson('Mei Chen');
+  await expect(app.getControl('Tomorrow', 'heading')).toBeVisible();
+  await app.fillFields({ 'Search people': 'alvarez' });
+  await expect(app.getControl('No date', 'heading')).toBeHidden();
+  await app.tap(/^José Álvarez/);
+
+  await app.tap('Edit');
+  await app.tap('Clear Next visit');
+  await app.fillFields({ Latitude: 91, Longitude: '13,4' });
+  await app.tap('Save');
+  await expect(app.getText('Enter a number from -90 to 90.')).toBeVisible();
+  await app.fillFields({ Latitude: '52,5' });
+  await app.saveForm();
+  await expect(app.getText('52.5, 13.4')).toBeVisible();
+  await expect(app.getText('No date')).toBeVisible();
+
+  await app.tap('Record a visit');
+  await app.fillFields({ Note: 'Read Psalm 37', 'Next visit': '2027-01-22' });
+  await app.saveForm();
+  await expect(app.getText('Read Psalm 37')).toBeVisible();
+  await expect(app.getText(/Fri 22 Jan, 0?9:00/)).toBeVisible();
+  await app.tap('Delete person');
+  await app.tap('Delete');
+  await expect(app.getText('Nobody matches')).toBeVisible();
+});
