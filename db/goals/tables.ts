@@ -1,1 +1,8 @@
-export type GoalTables = Record<never, never>;
+import type { Row } from '@/db/columns';
+import type { Month } from '@/domain/dates';
+import type { Goal } from '@/domain/goals';
+
+export interface GoalTables {
+  goals: Row<Omit<Goal, 'previousTargets'>> & { createdAt: string };
+  previousGoalTargets: { goalId: string; endMonth: Month; target: number };
+}

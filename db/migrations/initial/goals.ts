@@ -1,1 +1,21 @@
-export const GOALS_SQL = '';
+import { checkBoolean, checkMonth } from './checks';
+
+export const GOALS_SQL = `
+CREATE TABLE goals (
+  id TEXT PRIMARY KEY,
+  metric TEXT NOT NULL CHECK (metric IN ('hours', 'studies', 'return_visits', 'placements')),
+  period TEXT NOT NULL CHECK (period IN ('month', 'year')),
+  target INTEGER NOT NULL CHECK (target > 0),
+  startMonth TEXT NOT NULL ${checkMonth('startMonth')},
+  active INTEGER NOT NULL ${checkBoolean('active')},
+  endMonth TEXT ${checkMonth('endMonth')},
+  createdAt TEXT NOT NULL,
+  CHECK (active OR endMonth IS NOT NULL)
+) STRICT;
+
+CREATE TABLE previousGoalTargets (
+  goalId TEXT NOT NULL REFERENCES goals ON DELETE CASCADE,
+  endMonth TEXT NOT NULL ${checkMonth('endMonth')},
+  target INTEGER NOT NULL CHECK (target > 0),
+  PRIMARY KEY (goalId, endMonth)
+) STRICT, WITHOUT ROWID;`;

@@ -1,0 +1,54 @@
+import { toSqlBoolean } from '@/db/columns';
+import { insertRows, prepareQuery } from '@/db/queries';
+import type { Database } from '@/db/schema';
+import type { Goal } from '@/domain/goals';
+
+const selectGoalRows = prepareQuery()((builder) =>
+  builder
+    .selectFrom('goals')
+    .select(['id', 'metric', 'period', 'target', 'startMonth', 'active', 'endMonth'])
+    .orderBy('createdAt')
+    .orderBy('metric')
+    .orderBy('period'),
+);
+
+const selectPreviousTargets = prepareQuery()((builder) =>
+  builder.selectFrom('previousGoalTargets').selectAll().orderBy('goalId').orderBy('endMonth'),
+);
+
+/** Returns every goal, ended ones included, in order of creation. */
+export async function selectGoals(database: Database): Promise<Goal[]> {
+  const rows = await selectGoalRows(database);
+  const targetRows = await selectPreviousTargets(database);
+  return rows.map((row) => ({
+    ...row,
+    active: row.active === 1,
+    previousTargets: targetRows
+      .filter(({ goalId }) => goalId === row.id)
+      .map(({ endMonth, target }) => ({ endMonth, target })),
+  }));
+}
+
+/** An existing goal keeps its `createdAt`. */
+export async function upsertGoal(
+  database: Database,
+  { previousTargets, ...goal }: Goal,
+  createdAt: string,
+): Promise<void> {
+  const fields = { ...goal, active: toSqlBoolean(goal.active) };
+  await database
+    .insertInto('goals')
+    .values({ ...fields, createdAt })
+    .onConflict((conflict) => conflict.doUpdateSet(fields))
+    .execute();
+  await database.deleteFrom('previousGoalTargets').where('goalId', '=', goal.id).execute();
+  await insertRows(
+    database,
+    'previousGoalTargets',
+    previousTargets.map((previous) => ({ ...previous, goalId: goal.id })),
+  );
+}
+
+export async function deleteGoalRow(database: Database, goalId: string): Promise<void> {
+  await database.deleteFrom('goals').where('id', '=', goalId).execute();
+}

@@ -1,0 +1,3 @@
+export * from './goal';
+export * from './goalInput';
+export * from './progress';
