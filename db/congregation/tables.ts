@@ -1,9 +1,23 @@
-import type { Row } from '@/db/columns';
+import type { Generated } from 'kysely';
+
+import type { Row, SqlBoolean } from '@/db/columns';
 import type { Member, MemberReport } from '@/domain/congregation';
 import type { Month } from '@/domain/dates';
 
 export interface CongregationTables {
-  members: Member;
+  members: Member & {
+    /** The normalized name and group, so it also orders by name. */
+    searchText: Generated<string>;
+    /** Orders by group, then by name. */
+    sortKey: Generated<string>;
+  };
   memberReports: Row<MemberReport>;
-  closedMonths: { month: Month; summary: string; closedAt: string };
+  closedMonths: {
+    month: Month;
+    /** `SummaryFigures` as JSON. */
+    summary: string;
+    closedAt: string;
+    /** Whether a report that `summary` counts was corrected after `closedAt`. */
+    hasCorrections: Generated<SqlBoolean>;
+  };
 }

@@ -7,8 +7,12 @@ CREATE TABLE members (
   "group" TEXT NOT NULL,
   role TEXT NOT NULL ${checkRole('role')},
   membershipStartMonth TEXT NOT NULL ${checkMonth('membershipStartMonth')},
-  membershipEndMonth TEXT ${checkMonth('membershipEndMonth')}
+  membershipEndMonth TEXT ${checkMonth('membershipEndMonth')},
+  searchText TEXT NOT NULL DEFAULT '',
+  sortKey TEXT NOT NULL DEFAULT ''
 ) STRICT, WITHOUT ROWID;
+CREATE INDEX membersByName ON members (searchText);
+CREATE INDEX membersByGroup ON members (sortKey, id, membershipStartMonth, membershipEndMonth, displayName, "group", role);
 
 CREATE TABLE memberReports (
   month TEXT NOT NULL ${checkMonth('month')},
@@ -24,9 +28,11 @@ CREATE TABLE memberReports (
   PRIMARY KEY (month, memberId)
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX memberReportsByMember ON memberReports (memberId);
+CREATE INDEX lateMemberReports ON memberReports (countedMonth) WHERE countedMonth > month;
 
 CREATE TABLE closedMonths (
   month TEXT PRIMARY KEY ${checkMonth('month')},
   summary TEXT NOT NULL CHECK (json_type(summary) = 'object'),
-  closedAt TEXT NOT NULL
+  closedAt TEXT NOT NULL,
+  hasCorrections INTEGER NOT NULL DEFAULT 0 ${checkBoolean('hasCorrections')}
 ) STRICT;`;

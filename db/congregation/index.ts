@@ -1,0 +1,3 @@
+export * from './closedMonths';
+export * from './memberReports';
+export * from './members';

@@ -1,0 +1,50 @@
+import { type Row, toSqlBoolean } from '@/db/columns';
+import { prepareQuery } from '@/db/queries';
+import type { Database } from '@/db/schema';
+import type { MemberReport } from '@/domain/congregation';
+import type { Month } from '@/domain/dates';
+
+export type ReportKey = Pick<MemberReport, 'memberId' | 'month'>;
+
+function toMemberReport(row: Row<MemberReport>): MemberReport {
+  return { ...row, participated: row.participated === 1 };
+}
+
+export function toMemberReportRow(report: MemberReport): Row<MemberReport> {
+  return { ...report, participated: toSqlBoolean(report.participated) };
+}
+
+const selectReportRows = prepareQuery<ReportKey>()((builder, bind) =>
+  builder
+    .selectFrom('memberReports')
+    .selectAll()
+    .where('month', '=', bind('month'))
+    .where('memberId', '=', bind('memberId')),
+);
+
+export async function selectMemberReport(database: Database, key: ReportKey): Promise<MemberReport | null> {
+  return (await selectReportRows(database, key)).map(toMemberReport).at(0) ?? null;
+}
+
+/** Returns the reports for `startMonth` through `endMonth`. */
+export async function selectMemberReports(
+  database: Database,
+  { startMonth, endMonth, memberId }: { startMonth: Month; endMonth: Month; memberId?: string },
+): Promise<MemberReport[]> {
+  let query = database
+    .selectFrom('memberReports')
+    .selectAll()
+    .where('month', '>=', startMonth)
+    .where('month', '<=', endMonth);
+  if (memberId) query = query.where('memberId', '=', memberId);
+  return (await query.execute()).map(toMemberReport);
+}
+
+export async function upsertMemberReport(database: Database, report: MemberReport): Promise<void> {
+  const { month, memberId, ...fields } = toMemberReportRow(report);
+  await database
+    .insertInto('memberReports')
+    .values({ month, memberId, ...fields })
+    .onConflict((conflict) => conflict.doUpdateSet(fields))
+    .execute();
+}

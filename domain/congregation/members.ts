@@ -1,0 +1,48 @@
+import { t } from '@/constants/text';
+import { addMonths, listMonths, type Month } from '@/domain/dates';
+import { joinDetails } from '@/utils/text';
+
+import type { Member, MemberReport } from './models';
+
+/** The number of months over which a member's status and the active publishers are evaluated. */
+export const ACTIVITY_WINDOW_MONTH_COUNT = 6;
+
+export type MemberStatus = 'regular' | 'irregular' | 'inactive';
+
+export function getActivityWindowStart(endMonth: Month): Month {
+  return addMonths(endMonth, 1 - ACTIVITY_WINDOW_MONTH_COUNT);
+}
+
+export function isOnRoster(member: Member, month: Month): boolean {
+  return member.membershipStartMonth <= month && month <= (member.membershipEndMonth ?? month);
+}
+
+export function isArchived(member: Member): boolean {
+  return member.membershipEndMonth !== null;
+}
+
+export function toMemberStatus(missedMonthCount: number): MemberStatus {
+  if (missedMonthCount === 0) return 'regular';
+  return missedMonthCount < ACTIVITY_WINDOW_MONTH_COUNT ? 'irregular' : 'inactive';
+}
+
+export function calculateMemberStatus({
+  member,
+  reports,
+  endMonth,
+}: {
+  member: Member;
+  reports: readonly MemberReport[];
+  endMonth: Month;
+}): MemberStatus {
+  const missedMonths = listMonths(getActivityWindowStart(endMonth), endMonth).filter((month) => {
+    const report = reports.find((other) => other.memberId === member.id && other.month === month);
+    return report ? !report.participated : month >= member.membershipStartMonth;
+  });
+  return toMemberStatus(missedMonths.length);
+}
+
+/** Returns the group and role, which distinguish two members who share a name. */
+export function describeMember({ group, role }: Pick<Member, 'group' | 'role'>): string {
+  return joinDetails([group, t(`common.roles.${role}`)]);
+}

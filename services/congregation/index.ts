@@ -1,0 +1,2 @@
+export * from './memberReports';
+export * from './members';
