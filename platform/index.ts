@@ -1,3 +1,4 @@
+import type { CloudBackup } from './backup';
 import type { Cryptography } from './cryptography';
 import type { AppStateSource, BackButton, Clock, Haptics, Network, SystemSettings, SystemUi } from './device';
 import type { FileStore } from './files';
@@ -13,6 +14,8 @@ export interface Platform {
   appState: AppStateSource;
   authentication: Authentication;
   backButton: BackButton;
+  /** Null when the build has no Firebase settings. */
+  backup: CloudBackup | null;
   clock: Clock;
   cryptography: Cryptography;
   files: FileStore;

@@ -14,6 +14,7 @@ export function createBrowserPlatform(): Platform {
     appState,
     authentication,
     backButton,
+    backup: null,
     clock,
     cryptography,
     files,

@@ -1,5 +1,8 @@
 import * as crypto from 'node:crypto';
+import { join } from 'node:path';
 
+import { createFakeBackupStore } from '@/dev/fakeBackupStore';
+import type { StoreMode } from '@/dev/firebase/storeModes';
 import type { Platform } from '@/platform';
 import { createCipherAdapter } from '@/platform/cipherAdapter';
 import type { AppState } from '@/platform/device';
@@ -10,6 +13,7 @@ import type { PickedDocument } from '@/platform/pickers';
 import type { AuthenticationResult, EnrolledLevel } from '@/platform/security';
 import { createEmitter } from '@/utils/emitter';
 
+import { createMemoryAccount } from './account';
 import { createFileStore } from './files';
 import { createSqlProvider } from './sql';
 
@@ -22,6 +26,10 @@ function createDevice() {
     backButton: createEmitter(),
     isOnline: true,
     networkChanges: createEmitter<boolean>(),
+    accounts: new Map<string, { uid: string; password: string }>(),
+    backupStoreMode: 'normal' as StoreMode,
+    /** The delay before each request while `backupStoreMode` is `slow`. */
+    backupStoreDelayMs: 3000,
     enrolledLevel: 'biometric' as EnrolledLevel,
     /** Consumed in order. A prompt succeeds once the queue is empty. */
     authenticationResults: [] as AuthenticationResult[],
@@ -49,6 +57,16 @@ function createMemoryStore(values: Map<string, string>): KeyValueStore {
 export function createNodePlatform(rootDirectory: string) {
   const device = createDevice();
   const recordEvent = (name: string) => void device.events.push(name);
+  const { account, getUid } = createMemoryAccount(device, (uid): Promise<void> => deleteAccountArchives(uid));
+  const { store, deleteAccountArchives } = createFakeBackupStore({
+    directory: join(rootDirectory, 'cloud'),
+    getUid,
+    getCurrentTime: () => device.currentTime,
+    getBehaviour: () => ({
+      mode: device.isOnline ? device.backupStoreMode : 'offline',
+      delayMs: device.backupStoreDelayMs,
+    }),
+  });
   const platform: Platform = {
     appState: device.appState,
     authentication: {
@@ -59,6 +77,7 @@ export function createNodePlatform(rootDirectory: string) {
       },
     },
     backButton: device.backButton,
+    backup: { account, store },
     clock: { getCurrentTime: () => device.currentTime, getMonotonicMs: () => device.monotonicMs },
     cryptography: {
       createUuid: () => crypto.randomUUID(),

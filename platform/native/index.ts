@@ -16,6 +16,7 @@ export function createNativePlatform(): Platform {
     appState,
     authentication,
     backButton,
+    backup: null,
     clock,
     cryptography,
     files,
