@@ -19,8 +19,29 @@ const CONNECTION_PRAGMAS = `
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;`;
 
+/** Runs the `migrations` after `schemaVersion` in one transaction. `database` must wrap `connection`. */
+export async function runMigrations(
+  database: Database,
+  connection: SqlConnection,
+  migrations: readonly string[],
+  schemaVersion: number,
+): Promise<void> {
+  if (schemaVersion === migrations.length) return;
+  const statements = [...migrations.slice(schemaVersion), `PRAGMA user_version = ${migrations.length}`];
+  await database.transaction().execute(() => connection.executeScript(statements.join(';\n')));
+}
+
+/** Reads every page, and rejects with the message of SQLITE_CORRUPT if the database is not intact. */
+export async function checkIntegrity(database: Database): Promise<void> {
+  const { rows } = await database.executeQuery<{ integrity_check: string }>(
+    CompiledQuery.raw('PRAGMA integrity_check(1)'),
+  );
+  const result = rows[0].integrity_check;
+  if (result !== 'ok') throw new Error(`database disk image is malformed: ${result}`);
+}
+
 /**
- * Takes ownership of `connection` and runs the pending `migrations` in one transaction.
+ * Takes ownership of `connection` and runs the pending `migrations`.
  * A database from a newer version is rejected before anything is written.
  */
 export async function openDatabase(connection: SqlConnection, migrations = MIGRATIONS): Promise<Database> {
@@ -32,12 +53,7 @@ export async function openDatabase(connection: SqlConnection, migrations = MIGRA
     const schemaVersion = rows[0].user_version;
     if (schemaVersion > migrations.length) throw new SchemaVersionError(schemaVersion, migrations.length);
     await connection.executeScript(CONNECTION_PRAGMAS);
-    if (schemaVersion < migrations.length) {
-      const script = [...migrations.slice(schemaVersion), `PRAGMA user_version = ${migrations.length}`].join(
-        ';\n',
-      );
-      await database.transaction().execute(() => connection.executeScript(script));
-    }
+    await runMigrations(database, connection, migrations, schemaVersion);
     return database;
   } catch (error) {
     await database.destroy();

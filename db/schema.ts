@@ -6,6 +6,7 @@ import type { BadgeTables } from './badges/tables';
 import type { BibleTables } from './bible/tables';
 import type { CongregationTables } from './congregation/tables';
 import type { GoalTables } from './goals/tables';
+import type { ImageTables } from './images/tables';
 import type { ReportTables } from './reports/tables';
 import type { SettingTables } from './settings/tables';
 import type { TerritoryTables } from './territories/tables';
@@ -24,6 +25,7 @@ export interface Schema
     BibleTables,
     CongregationTables,
     GoalTables,
+    ImageTables,
     ReportTables,
     SettingTables,
     TerritoryTables,

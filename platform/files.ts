@@ -19,4 +19,5 @@ export interface FileStore {
   listDirectory(path: FilePath): Promise<string[]>;
   /** Deletes a file, or a directory recursively. Does nothing if `path` does not exist. */
   deletePath(path: FilePath): Promise<void>;
+  getFreeBytes(): Promise<number>;
 }

@@ -16,7 +16,8 @@ export interface SqlConnection {
 export interface SqlProvider {
   /** Opens or creates `databaseName` under a raw 256-bit key. A wrong key fails on the first read. */
   openEncrypted(databaseName: string, keyHex: string): Promise<SqlConnection>;
-  hasDatabase(databaseName: string): Promise<boolean>;
+  /** Returns the names of the existing databases. Every database name ends in `.db`. */
+  listDatabases(): Promise<string[]>;
   /** Deletes a closed database and its journal files. Does nothing if it is absent. */
   deleteDatabase(databaseName: string): Promise<void>;
 }
@@ -29,3 +30,7 @@ export class EncryptionUnavailableError extends Error {
 
 /** Suffixes that SQLite appends to a database name for the files that belong to it. */
 export const DATABASE_FILE_SUFFIXES = ['-wal', '-shm', '-journal', ''];
+
+export function isDatabaseName(fileName: string): boolean {
+  return fileName.endsWith('.db');
+}

@@ -6,6 +6,11 @@ export function isDiskFullError(error: unknown): boolean {
   return /disk is full|ENOSPC|no space left|out of space|enough space/i.test(String(error));
 }
 
+/** Matches SQLITE_CORRUPT, and SQLITE_NOTADB, which SQLCipher reports when the first page fails its HMAC. */
+export function isCorruptionError(error: unknown): boolean {
+  return /disk image is malformed|malformed database schema|file is not a database/i.test(String(error));
+}
+
 /** Returns the text that users see for `error`. */
 export function getErrorMessage(
   error: unknown,

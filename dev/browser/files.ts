@@ -51,4 +51,8 @@ export const files: FileStore = {
       .then((directory) => directory.removeEntry(segments.at(-1)!, { recursive: true }))
       .catch(ignoreNotFound);
   },
+  async getFreeBytes() {
+    const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+    return getDevState().isDiskFull ? 0 : quota - usage;
+  },
 };

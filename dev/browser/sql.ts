@@ -1,4 +1,4 @@
-import { DATABASE_FILE_SUFFIXES, type SqlConnection, type SqlProvider } from '@/platform/sql';
+import { DATABASE_FILE_SUFFIXES, isDatabaseName, type SqlConnection, type SqlProvider } from '@/platform/sql';
 
 import { getDevState } from './devState';
 
@@ -36,7 +36,7 @@ async function openConnection(databaseName: string): Promise<SqlConnection> {
 /** SQLite's WebAssembly build has no encryption, so the key is ignored. */
 export const sql: SqlProvider = {
   openEncrypted: openConnection,
-  hasDatabase: (databaseName) => callWorker('exists', databaseName),
+  listDatabases: async () => (await callWorker<string[]>('list', '')).filter(isDatabaseName),
   async deleteDatabase(databaseName) {
     for (const suffix of DATABASE_FILE_SUFFIXES) await callWorker('delete', databaseName + suffix);
   },

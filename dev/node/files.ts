@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { appendFile, mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { appendFile, mkdir, open, readdir, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { ByteSource, FileStore } from '@/platform/files';
@@ -29,5 +29,9 @@ export function createFileStore(rootDirectory: string): FileStore {
     listDirectory: async (filePath) =>
       existsSync(resolvePath(filePath)) ? readdir(resolvePath(filePath)) : [],
     deletePath: (filePath) => rm(resolvePath(filePath), { recursive: true, force: true }),
+    async getFreeBytes() {
+      const { bavail, bsize } = await statfs(rootDirectory);
+      return bavail * bsize;
+    },
   };
 }

@@ -1,8 +1,8 @@
 import Sqlite from 'better-sqlite3-multiple-ciphers';
-import { existsSync, mkdirSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { DATABASE_FILE_SUFFIXES, type SqlConnection, type SqlProvider } from '@/platform/sql';
+import { DATABASE_FILE_SUFFIXES, isDatabaseName, type SqlConnection, type SqlProvider } from '@/platform/sql';
 
 /**
  * The addon keeps the error class of the first module registry that loaded it. Rethrowing gives each
@@ -45,7 +45,7 @@ export function createSqlProvider(rootDirectory: string): SqlProvider {
       database.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${keyHex}'"`);
       return toConnection(database);
     },
-    hasDatabase: async (databaseName) => existsSync(path.join(directory, databaseName)),
+    listDatabases: async () => (existsSync(directory) ? readdirSync(directory).filter(isDatabaseName) : []),
     async deleteDatabase(databaseName) {
       for (const suffix of DATABASE_FILE_SUFFIXES)
         rmSync(path.join(directory, databaseName + suffix), { force: true });

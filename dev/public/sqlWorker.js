@@ -16,7 +16,7 @@ const handlers = {
     databases.get(path)?.close();
     databases.delete(path);
   },
-  exists: (pool, path) => pool.getFileNames().includes(path),
+  list: (pool) => pool.getFileNames().map((path) => path.slice(1)),
   delete: (pool, path) => pool.unlink(path),
 };
 

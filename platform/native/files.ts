@@ -46,4 +46,5 @@ export const files: FileStore = {
       if (entry.exists) entry.delete();
     }
   },
+  getFreeBytes: async () => Paths.availableDiskSpace,
 };

@@ -1,17 +1,17 @@
-import { File, Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import {
   DATABASE_FILE_SUFFIXES,
   EncryptionUnavailableError,
+  isDatabaseName,
   type SqlConnection,
   type SqlProvider,
 } from '@/platform/sql';
 
+import { files } from './files';
+
 /** expo-sqlite's default directory is `SQLite` under the documents directory on both systems. */
-function getDatabaseFile(fileName: string): File {
-  return new File(Paths.document, 'SQLite', fileName);
-}
+const DATABASE_DIRECTORY = 'documents/SQLite';
 
 function toConnection(database: SQLiteDatabase): SqlConnection {
   return {
@@ -48,12 +48,10 @@ export const sql: SqlProvider = {
     }
     return toConnection(database);
   },
-  hasDatabase: async (databaseName) => getDatabaseFile(databaseName).exists,
+  listDatabases: async () => (await files.listDirectory(DATABASE_DIRECTORY)).filter(isDatabaseName),
   async deleteDatabase(databaseName) {
     // `deleteDatabaseAsync` leaves the WAL behind.
-    for (const suffix of DATABASE_FILE_SUFFIXES) {
-      const file = getDatabaseFile(databaseName + suffix);
-      if (file.exists) file.delete();
-    }
+    for (const suffix of DATABASE_FILE_SUFFIXES)
+      await files.deletePath(`${DATABASE_DIRECTORY}/${databaseName}${suffix}`);
   },
 };

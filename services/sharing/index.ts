@@ -1,7 +1,7 @@
 import type { Platform } from '@/platform';
 import type { FilePath } from '@/platform/files';
 
-const SHARED_DIRECTORY = 'cache/shared';
+import { SHARED_DIRECTORY } from './temporaryFiles';
 
 const MIME_TYPES = {
   txt: 'text/plain',

@@ -1,3 +1,5 @@
 export { SchemaVersionError } from '@/db/openDatabase';
 
-export * from './openStorage';
+export type { StorageFault } from './faults';
+export { openStorage } from './openStorage';
+export { createStagingDatabase, type StagingDatabase } from './stagingDatabase';

@@ -3,21 +3,37 @@ import type { Platform } from '@/platform';
 import type { ServiceContext } from '@/services/context';
 import { createEmitter } from '@/utils/emitter';
 
-const DATABASE_NAME = 'sheaf.db';
-const DATABASE_KEY_NAME = 'sheaf.databaseKey';
+import { completeDeletion } from './deletion';
+import { StorageError } from './faults';
+import {
+  createKeyRecord,
+  DELETION_TOMBSTONE,
+  type KeyRecord,
+  listEncryptedDatabases,
+  readKeyRecord,
+  writeKeyRecord,
+} from './keyRecord';
 
-async function getDatabaseKey({ secrets, sql, cryptography }: Platform): Promise<string> {
-  const storedKey = await secrets.getItem(DATABASE_KEY_NAME);
-  if (storedKey !== null) return storedKey;
-  if (await sql.hasDatabase(DATABASE_NAME)) throw new Error(`${DATABASE_NAME} exists but its key does not`);
-  const keyHex = Array.from(await cryptography.getRandomBytes(32), (byte) =>
-    byte.toString(16).padStart(2, '0'),
-  ).join('');
-  await secrets.setItem(DATABASE_KEY_NAME, keyHex);
-  return keyHex;
+async function resolveKeyRecord(platform: Platform): Promise<KeyRecord> {
+  let record = await readKeyRecord(platform);
+  if (record === DELETION_TOMBSTONE) {
+    await completeDeletion(platform);
+    record = null;
+  }
+  const databaseNames = await listEncryptedDatabases(platform);
+  if (databaseNames.length > 0 && !(record && databaseNames.includes(record.databaseName)))
+    throw new StorageError('keyMissing', `The secure store has no key for ${databaseNames.join(', ')}`);
+  if (!record) {
+    // The key is stored first, so that an interruption never leaves a database without one.
+    record = await createKeyRecord(platform);
+    await writeKeyRecord(platform, record);
+  }
+  return record;
 }
 
+/** Opens the live database, or creates it on the first launch. An interrupted "Delete all data" finishes first. */
 export async function openStorage(platform: Platform): Promise<ServiceContext> {
-  const connection = await platform.sql.openEncrypted(DATABASE_NAME, await getDatabaseKey(platform));
+  const { databaseName, keyHex } = await resolveKeyRecord(platform);
+  const connection = await platform.sql.openEncrypted(databaseName, keyHex);
   return { database: await openDatabase(connection), platform, changes: createEmitter() };
 }

@@ -4,6 +4,7 @@ import { BADGES_SQL } from './badges';
 import { BIBLE_SQL } from './bible';
 import { CONGREGATION_SQL } from './congregation';
 import { GOALS_SQL } from './goals';
+import { IMAGES_SQL } from './images';
 import { REPORTS_SQL } from './reports';
 import { SETTINGS_SQL } from './settings';
 import { TERRITORIES_SQL } from './territories';
@@ -22,6 +23,7 @@ export const INITIAL_MIGRATION = [
   CONGREGATION_SQL,
   ASSIGNMENTS_SQL,
   BIBLE_SQL,
+  IMAGES_SQL,
   TERRITORIES_SQL,
   WITNESSING_SQL,
 ].join('\n');

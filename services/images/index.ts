@@ -1,0 +1,3 @@
+export * from './imageBatch';
+export { ImageUnreadableError } from './imageFiles';
+export * from './imageStore';
