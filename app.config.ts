@@ -2,16 +2,51 @@ import type { ExpoConfig } from 'expo/config';
 
 const NAVY = '#0b1a3a';
 const applicationId = process.env.SHEAF_APPLICATION_ID ?? 'app.sheaf.tracker';
+const faceIDPermission = 'Sheaf uses Face ID to unlock your records.';
+
+/** Apple's required-reason codes for the APIs that React Native, SQLite and the Expo modules call. */
+const REASONS_BY_API_CATEGORY = {
+  DiskSpace: ['E174.1'],
+  FileTimestamp: ['C617.1', '3B52.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['CA92.1'],
+};
+
+/** Collected only from users who create a backup account. */
+const COLLECTED_DATA_TYPES = ['EmailAddress', 'UserID'];
 
 const config: ExpoConfig = {
   name: 'Sheaf',
   slug: 'sheaf',
+  owner: process.env.SHEAF_EXPO_OWNER,
   version: '1.0.0',
   platforms: ['ios', 'android'],
   icon: './assets/images/icon.png',
   userInterfaceStyle: 'automatic',
   backgroundColor: NAVY,
-  ios: { bundleIdentifier: applicationId, supportsTablet: true },
+  updates: { enabled: false },
+  extra: { eas: { projectId: process.env.SHEAF_EAS_PROJECT_ID } },
+  ios: {
+    bundleIdentifier: applicationId,
+    supportsTablet: true,
+    infoPlist: {
+      // Development builds load their bundle from the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(REASONS_BY_API_CATEGORY).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
+  },
   android: {
     package: applicationId,
     allowBackup: false,
@@ -21,19 +56,15 @@ const config: ExpoConfig = {
       backgroundColor: NAVY,
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: [
-      'CAMERA',
-      'RECORD_AUDIO',
-      'SYSTEM_ALERT_WINDOW',
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-      'READ_MEDIA_IMAGES',
-    ].map((name) => `android.permission.${name}`),
   },
   plugins: [
+    // Mods run in reverse order, so these three see what the plugins below them have added.
+    './plugins/withoutRemoteServices',
+    './plugins/withoutSystemBackup',
+    './plugins/withoutUnusedPermissions',
     ['expo-sqlite', { useSQLCipher: true, enableFTS: true }],
-    ['expo-secure-store', { configureAndroidBackup: false }],
-    ['expo-local-authentication', { faceIDPermission: 'Sheaf uses Face ID to unlock your records.' }],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission }],
+    ['expo-local-authentication', { faceIDPermission }],
     [
       'expo-image-picker',
       {
