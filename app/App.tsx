@@ -13,6 +13,7 @@ import { ThemeProvider } from '@/components/ui';
 import { PlatformContext } from '@/hooks/core';
 import type { Platform } from '@/platform';
 
+import { LockGate } from './lock/LockGate';
 import { RootNavigator } from './navigation/RootNavigator';
 import { OverlayLayers } from './OverlayLayers';
 import { StorageGate } from './storage/StorageGate';
@@ -35,11 +36,13 @@ export function App({ platform }: { platform: Platform }) {
           <KeyboardProvider>
             <ThemeProvider>
               <StatusBar style="light" />
-              <StorageGate>
-                <OverlayLayers>
-                  <RootNavigator />
-                </OverlayLayers>
-              </StorageGate>
+              <LockGate>
+                <StorageGate>
+                  <OverlayLayers>
+                    <RootNavigator />
+                  </OverlayLayers>
+                </StorageGate>
+              </LockGate>
             </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

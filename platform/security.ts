@@ -8,6 +8,6 @@ export interface Authentication {
 }
 
 export interface ScreenCover {
-  /** Hides the app's content from the app switcher. */
+  /** Hides the app's content from the app switcher. On Android this also blocks screenshots. */
   enableProtection(): Promise<void>;
 }

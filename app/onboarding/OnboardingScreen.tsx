@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { LockQuestion } from '@/components/lock/LockQuestion';
 import { ROLE_OPTIONS } from '@/components/reports/roleOptions';
 import { ModuleSelector } from '@/components/settings/ModuleSelector';
 import {
@@ -44,7 +45,9 @@ export function OnboardingScreen() {
             {t('settings.onboarding.tagline')}
           </AppText>
         </Row>
+        <AppText color="onHeaderSecondary">{t('lock.onboarding.deviceOnly')}</AppText>
       </HeroCard>
+      <LockQuestion />
       <SectionTitle title={t('settings.onboarding.role')} />
       <Choices
         layout="chips"

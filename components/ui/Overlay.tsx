@@ -11,6 +11,7 @@ import {
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 
 import { usePlatform, useRequiredContext } from '@/hooks/core';
+import { useIsLocked } from '@/hooks/lock';
 import { useTheme } from '@/hooks/preferences';
 
 const OverlayCountContext = createContext<[number, Dispatch<SetStateAction<number>>] | null>(null);
@@ -48,16 +49,18 @@ export function Overlay({ onDismiss, children }: PropsWithChildren<{ onDismiss()
   const [, setOverlayCount] = useRequiredContext(OverlayCountContext, 'OverlayProvider');
   const handleBackPress = useEffectEvent(onDismiss);
   const { backButton } = usePlatform();
+  const isLocked = useIsLocked();
 
   useEffect(() => {
     Keyboard.dismiss();
     setOverlayCount((count) => count + 1);
-    const unsubscribe = backButton.subscribe(() => handleBackPress());
-    return () => {
-      setOverlayCount((count) => count - 1);
-      unsubscribe();
-    };
-  }, [backButton, setOverlayCount]);
+    return () => setOverlayCount((count) => count - 1);
+  }, [setOverlayCount]);
+
+  // An overlay that opens behind the lock screen must not take the back button from it.
+  useEffect(() => {
+    if (!isLocked) return backButton.subscribe(() => handleBackPress());
+  }, [backButton, isLocked]);
 
   return (
     <Portal>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/constants/text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useRequiredContext } from '@/hooks/core';
+import { useIsLocked } from '@/hooks/lock';
 import { useTheme } from '@/hooks/preferences';
 import { getErrorMessage } from '@/services/errors';
 
@@ -41,12 +42,14 @@ export function ToastProvider({ children }: PropsWithChildren) {
     if (isOverlayOpen) setToast(null);
   }
 
+  // An announcement bypasses the accessibility tree, so it and the timeout wait for the unlock.
+  const isLocked = useIsLocked();
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || isLocked) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timeoutId = setTimeout(() => setToast(null), toast.undo ? UNDO_DURATION_MS : DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [toast]);
+  }, [toast, isLocked]);
 
   function handleUndo() {
     setToast(null);

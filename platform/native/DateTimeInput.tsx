@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
-import { Keyboard, Platform, Pressable, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AppState, Keyboard, Platform, Pressable, View } from 'react-native';
 
 import type { DateTimeInputProps } from '@/platform/pickers';
 
@@ -28,6 +28,16 @@ export function DateTimeInput({
       onChange(lightFormat(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm')),
   };
   const isPickerVisible = isExpanded && value !== null;
+
+  // Android's dialog has its own window, above the lock screen. It is dismissed on return rather than on
+  // leaving, because a fragment transaction fails once the activity has saved its state.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void DateTimePickerAndroid.dismiss(mode);
+    });
+    return () => subscription.remove();
+  }, [mode]);
 
   function togglePicker() {
     Keyboard.dismiss();

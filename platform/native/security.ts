@@ -31,9 +31,12 @@ export const authentication: Authentication = {
   },
 };
 
+// The library skips a key that it has seen, but a recreated Android activity needs FLAG_SECURE again.
+let protectionRequestCount = 0;
+
 export const screenCover: ScreenCover = {
   enableProtection: () =>
     Platform.OS === 'ios'
       ? ScreenCapture.enableAppSwitcherProtectionAsync(1)
-      : ScreenCapture.preventScreenCaptureAsync(),
+      : ScreenCapture.preventScreenCaptureAsync(`request-${++protectionRequestCount}`),
 };

@@ -1,16 +1,16 @@
 import type { Platform } from '@/platform';
 
+// On iOS the entry survives a reinstall, as the other secrets do. It stays in force, and onboarding shows it.
 const LOCK_SETTING_KEY = 'sheaf.lockEnabled';
 
-export type LockSetting = 'on' | 'off' | 'unreadable';
-
-export function readLockSetting({ secrets }: Platform): Promise<LockSetting> {
+/** Fails closed: resolves to true if the secure store is unreadable. Unlocking does not depend on the store. */
+export function readIsLockEnabled({ secrets }: Platform): Promise<boolean> {
   return secrets.getItem(LOCK_SETTING_KEY).then(
-    (value) => (value === null ? 'off' : 'on'),
-    () => 'unreadable',
+    (value) => value !== null,
+    () => true,
   );
 }
 
-export function writeLockSetting({ secrets }: Platform, setting: 'on' | 'off'): Promise<void> {
-  return setting === 'on' ? secrets.setItem(LOCK_SETTING_KEY, 'true') : secrets.removeItem(LOCK_SETTING_KEY);
+export function writeIsLockEnabled({ secrets }: Platform, isEnabled: boolean): Promise<void> {
+  return isEnabled ? secrets.setItem(LOCK_SETTING_KEY, 'true') : secrets.removeItem(LOCK_SETTING_KEY);
 }
