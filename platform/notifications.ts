@@ -1,5 +1,6 @@
 import type { Subscribe } from '@/utils/emitter';
 
+/** `undetermined` means that the system would show its prompt. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface ScheduledNotification {
@@ -14,10 +15,14 @@ export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   listScheduled(): Promise<ScheduledNotification[]>;
-  schedule(notification: ScheduledNotification): Promise<void>;
+  /**
+   * `localDateTime` is `triggerTimeMs` on the device's clock, as `YYYY-MM-DDTHH:mm`. A system that can
+   * trigger on a local time uses it, to follow a change of time zone while the app is closed.
+   */
+  schedule(notification: ScheduledNotification, localDateTime: string): Promise<void>;
   cancel(identifier: string): Promise<void>;
   /** Cancels pending notifications and dismisses delivered ones. */
   clearAll(): Promise<void>;
-  /** Emits the identifier of each tapped notification, including the one that launched the app. */
+  /** Emits the identifier of each tapped notification, starting with the last tap that no listener received. */
   subscribeToTaps: Subscribe<string>;
 }

@@ -1,5 +1,14 @@
 import type { ScreenGetters } from '@/app/navigation/screenTypes';
 
-export type RemindersRoutes = Record<never, never>;
+import { ReminderSettingsScreen } from './ReminderSettingsScreen';
+import { RemindersScreen } from './RemindersScreen';
 
-export const remindersScreens: ScreenGetters<RemindersRoutes> = {};
+export interface RemindersRoutes {
+  Reminders: undefined;
+  ReminderSettings: undefined;
+}
+
+export const remindersScreens: ScreenGetters<RemindersRoutes> = {
+  Reminders: () => RemindersScreen,
+  ReminderSettings: () => ReminderSettingsScreen,
+};

@@ -1,14 +1,6 @@
-import type { SqlBoolean } from '@/db/columns';
-import type { LocalDateTime } from '@/domain/dates';
+import type { Row } from '@/db/columns';
+import type { Assignment } from '@/domain/assignments';
 
 export interface AssignmentTables {
-  assignments: {
-    id: string;
-    memberId: string;
-    assistantId: string | null;
-    title: string;
-    dueAt: LocalDateTime;
-    reminderMinutes: number | null;
-    done: SqlBoolean;
-  };
+  assignments: Row<Assignment>;
 }

@@ -14,7 +14,8 @@ function listOtherNotifications(identifier: string): ScheduledNotification[] {
 }
 
 export function createNotifications(): Notifications {
-  const taps = createEmitter<string>();
+  const taps = createEmitter();
+  let tappedIdentifier: string | null = null;
   const tray = Object.assign(document.createElement('section'), {
     className: 'notification-tray',
     ariaLabel: 'System notifications',
@@ -26,7 +27,8 @@ export function createNotifications(): Notifications {
     const banner = Object.assign(document.createElement('button'), { textContent: `${title}\n${body}` });
     banner.onclick = () => {
       banner.remove();
-      taps.emit(identifier);
+      tappedIdentifier = identifier;
+      taps.emit();
     };
     tray.replaceChildren(banner);
   }
@@ -62,7 +64,15 @@ export function createNotifications(): Notifications {
     async clearAll() {
       updateDevState({ scheduledNotifications: [] });
       tray.replaceChildren();
+      tappedIdentifier = null;
     },
-    subscribeToTaps: taps.subscribe,
+    subscribeToTaps(listener) {
+      function consumeTap() {
+        if (tappedIdentifier !== null) listener(tappedIdentifier);
+        tappedIdentifier = null;
+      }
+      consumeTap();
+      return taps.subscribe(consumeTap);
+    },
   };
 }

@@ -14,8 +14,24 @@ async function createChannel(): Promise<void> {
   });
 }
 
-function toPermission(response: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
-  return response.granted ? 'granted' : response.status;
+/** Android 13 and later report the status `denied` before the first prompt, so `canAskAgain` decides. */
+function toPermission({
+  status,
+  canAskAgain,
+}: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
+  if (status === 'granted') return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+/** A date trigger is a fixed instant on both systems. Only iOS has a trigger for one local date and time. */
+function createTrigger(
+  triggerTimeMs: number,
+  localDateTime: string,
+): ExpoNotifications.SchedulableNotificationTriggerInput {
+  const { CALENDAR, DATE } = ExpoNotifications.SchedulableTriggerInputTypes;
+  if (Platform.OS === 'android') return { type: DATE, date: triggerTimeMs, channelId: CHANNEL_ID };
+  const [year, month, day, hour, minute] = localDateTime.split(/\D/).map(Number);
+  return { type: CALENDAR, year, month, day, hour, minute };
 }
 
 export function createNotifications(): Notifications {
@@ -43,23 +59,20 @@ export function createNotifications(): Notifications {
         triggerTimeMs: Number(content.data?.triggerTimeMs),
       }));
     },
-    async schedule({ identifier, title, body, triggerTimeMs }) {
+    async schedule({ identifier, title, body, triggerTimeMs }, localDateTime) {
       await createChannel();
       await ExpoNotifications.scheduleNotificationAsync({
         identifier,
-        // iOS lists a date trigger as a relative interval, so the instant is also stored in `data`.
+        // iOS lists no instant for a trigger, so the instant is also stored in `data`.
         content: { title, body, sound: true, data: { triggerTimeMs } },
-        trigger: {
-          type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
-          date: triggerTimeMs,
-          channelId: CHANNEL_ID,
-        },
+        trigger: createTrigger(triggerTimeMs, localDateTime),
       });
     },
     cancel: (identifier) => ExpoNotifications.cancelScheduledNotificationAsync(identifier),
     async clearAll() {
       await ExpoNotifications.cancelAllScheduledNotificationsAsync();
       await ExpoNotifications.dismissAllNotificationsAsync();
+      ExpoNotifications.clearLastNotificationResponse();
     },
     subscribeToTaps(listener) {
       function handleResponse(response: ExpoNotifications.NotificationResponse) {

@@ -1,0 +1,4 @@
+export * from './models';
+export * from './planReminders';
+export * from './reminderText';
+export * from './settings';

@@ -1,0 +1,4 @@
+export * from './permission';
+export * from './plan';
+export * from './reconcileReminders';
+export * from './scheduler';
