@@ -1,7 +1,7 @@
 import { type PropsWithChildren, type SyntheticEvent, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-/** `pointerEvents` blocks touches only. These block a hardware keyboard and `autoFocus`. */
+/** `pointerEvents` blocks touches only. These block a hardware keyboard and `autoFocus`; native views ignore `inert`. */
 const INPUT_BLOCKING_PROPS = {
   inert: true,
   onClickCapture: (event: SyntheticEvent) => event.stopPropagation(),

@@ -34,7 +34,8 @@ export function DateTimeInput({
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void DateTimePickerAndroid.dismiss(mode);
+      // It rejects if the app has left again. The next `active` event retries.
+      if (state === 'active') DateTimePickerAndroid.dismiss(mode).catch(() => {});
     });
     return () => subscription.remove();
   }, [mode]);

@@ -149,6 +149,18 @@ test.each([
   },
 );
 
+test('no prompt is requested in the background, and the return to a locked app prompts', async () => {
+  const { device, controller, getStatus, countPrompts } = await startLock({
+    authenticationResults: ['cancelled'],
+  });
+  device.appState.emit('background');
+  await controller.unlock();
+  expect([getStatus(), countPrompts()]).toEqual(['locked', 1]);
+  device.appState.emit('active');
+  await flushPromises();
+  expect([getStatus(), countPrompts()]).toEqual(['unlocked', 2]);
+});
+
 test('concurrent unlock calls share one prompt', async () => {
   const { controller, countPrompts } = await startLock({ authenticationResults: ['cancelled'] });
   await Promise.all([controller.unlock(), controller.unlock()]);

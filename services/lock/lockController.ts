@@ -47,9 +47,12 @@ function createLockController(platform: Platform) {
   }
 
   async function runPrompt(promptMessage: string): Promise<AuthenticationResult> {
+    const enrolledLevel = await refreshEnrolledLevel();
+    // Android drops a prompt that is requested in the background, and its promise never settles.
+    if (state.appState === 'background') return 'cancelled';
     // Without a screen lock no prompt can succeed, and removing one takes the device passcode.
     const result =
-      (await refreshEnrolledLevel()) === 'none'
+      enrolledLevel === 'none'
         ? 'succeeded'
         : await authentication.authenticate(promptMessage).catch(() => 'failed' as const);
     if (result === 'succeeded') {
