@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SPACING } from '@/constants/theme';
 import type { PagedQueryState } from '@/hooks/core';
@@ -12,6 +13,15 @@ interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: PagedQueryState<Item>;
   header?: ReactNode;
   emptyState: ReactElement;
+  /** Scrolls a focused input in a row above the keyboard. */
+  hasInputs?: boolean;
+}
+
+/** Leaves room for an error message under the input. */
+const FOCUSED_INPUT_OFFSET = 48;
+
+function InputScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView bottomOffset={FOCUSED_INPUT_OFFSET} {...props} />;
 }
 
 function ItemSeparator() {
@@ -19,7 +29,13 @@ function ItemSeparator() {
 }
 
 /** A list with loading, error and empty states, and paging. Put it in a `<Screen isScrollable={false}>`. */
-export function VirtualList<Item>({ query, header, emptyState, ...props }: VirtualListProps<Item>) {
+export function VirtualList<Item>({
+  query,
+  header,
+  emptyState,
+  hasInputs,
+  ...props
+}: VirtualListProps<Item>) {
   return (
     <FlashList
       data={query.isError ? [] : query.data}
@@ -30,6 +46,7 @@ export function VirtualList<Item>({ query, header, emptyState, ...props }: Virtu
       ItemSeparatorComponent={ItemSeparator}
       // Anchoring would scroll an item inserted at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
+      renderScrollComponent={hasInputs ? InputScrollView : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}

@@ -1,10 +1,11 @@
 import { type Row, toSqlBoolean } from '@/db/columns';
+import { sql } from '@/db/kysely';
 import { prepareQuery } from '@/db/queries';
 import type { Database } from '@/db/schema';
-import type { MemberReport } from '@/domain/congregation';
+import type { Member, MemberReport, ReportKey } from '@/domain/congregation';
 import type { Month } from '@/domain/dates';
 
-export type ReportKey = Pick<MemberReport, 'memberId' | 'month'>;
+const isInOpenMonth = sql<boolean>`coalesce(countedMonth, month) NOT IN (SELECT month FROM closedMonths)`;
 
 function toMemberReport(row: Row<MemberReport>): MemberReport {
   return { ...row, participated: row.participated === 1 };
@@ -46,5 +47,52 @@ export async function upsertMemberReport(database: Database, report: MemberRepor
     .insertInto('memberReports')
     .values({ month, memberId, ...fields })
     .onConflict((conflict) => conflict.doUpdateSet(fields))
+    .execute();
+}
+
+export async function deleteMemberReport(database: Database, { memberId, month }: ReportKey): Promise<void> {
+  await database
+    .deleteFrom('memberReports')
+    .where('month', '=', month)
+    .where('memberId', '=', memberId)
+    .execute();
+}
+
+export async function selectLastReportMonth(database: Database, memberId: string): Promise<Month | null> {
+  const row = await database
+    .selectFrom('memberReports')
+    .select('month')
+    .where('memberId', '=', memberId)
+    .orderBy('month', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.month ?? null;
+}
+
+/**
+ * After `membershipStartMonth` changes, turns the reports before it into history, and counts the history
+ * from it onward in its own month. A report that a closed month counts, or would count, is left unchanged.
+ */
+export async function reclassifyMemberHistory(database: Database, member: Member): Promise<void> {
+  await database
+    .updateTable('memberReports')
+    .set({
+      countedMonth: sql`iif(month < ${member.membershipStartMonth}, NULL, coalesce(countedMonth, month))`,
+    })
+    .where('memberId', '=', member.id)
+    .where(isInOpenMonth)
+    .execute();
+}
+
+export async function renameOpenReportsGroup(
+  database: Database,
+  group: string,
+  newGroup: string,
+): Promise<void> {
+  await database
+    .updateTable('memberReports')
+    .set({ group: newGroup })
+    .where('group', '=', group)
+    .where(isInOpenMonth)
     .execute();
 }

@@ -1,7 +1,17 @@
-import { prepareQuery } from '@/db/queries';
+import type { RawBuilder } from 'kysely';
+
+import { sql } from '@/db/kysely';
+import { type Page, prepareQuery } from '@/db/queries';
 import type { Database } from '@/db/schema';
-import { compareGroups, type Member } from '@/domain/congregation';
-import { normalizeText } from '@/utils/text';
+import {
+  compareGroups,
+  getActivityWindowStart,
+  type Member,
+  type MemberStatus,
+  toMemberStatus,
+} from '@/domain/congregation';
+import { listMonths, type Month } from '@/domain/dates';
+import { getSearchTerms, normalizeText } from '@/utils/text';
 
 const MEMBER_COLUMNS = [
   'id',
@@ -27,6 +37,11 @@ export function toMemberRow(member: Member) {
   };
 }
 
+/** The SQL form of `isOnRoster`. */
+export function buildRosterCondition(month: Month | RawBuilder<Month>) {
+  return sql<boolean>`${month} BETWEEN membershipStartMonth AND coalesce(membershipEndMonth, ${month})`;
+}
+
 const selectMemberRows = prepareQuery<{ memberId: string }>()((builder, bind) =>
   builder.selectFrom('members').select(MEMBER_COLUMNS).where('id', '=', bind('memberId')),
 );
@@ -40,6 +55,16 @@ export function selectMembers(database: Database): Promise<Member[]> {
   return database.selectFrom('members').select(MEMBER_COLUMNS).orderBy('searchText').orderBy('id').execute();
 }
 
+export function countMembers(database: Database) {
+  return database
+    .selectFrom('members')
+    .select([
+      sql<number>`count(*) - count(membershipEndMonth)`.as('currentMemberCount'),
+      sql<number>`count(membershipEndMonth)`.as('archivedMemberCount'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
 /** Returns the groups that have a member who is not archived. */
 export async function selectGroups(database: Database): Promise<string[]> {
   const rows = await database
@@ -50,4 +75,44 @@ export async function selectGroups(database: Database): Promise<string[]> {
     .where('membershipEndMonth', 'is', null)
     .execute();
   return rows.map(({ group }) => group).sort(compareGroups);
+}
+
+export interface MemberFilter {
+  /** `notRegular` keeps the irregular and inactive members who are not archived. */
+  category: 'current' | 'notRegular' | 'archived';
+  searchQuery?: string;
+}
+
+export interface MemberWithStatus extends Member {
+  status: MemberStatus;
+}
+
+/** Orders by name. The status is that of `calculateMemberStatus`, evaluated in SQL so that it can filter a page. */
+export async function selectMemberPage(
+  database: Database,
+  { category, searchQuery = '', endMonth }: MemberFilter & { endMonth: Month },
+  { offset, limit }: Page,
+): Promise<MemberWithStatus[]> {
+  const missedMonthCount = sql<number>`(
+    SELECT count(*) FROM json_each(${JSON.stringify(listMonths(getActivityWindowStart(endMonth), endMonth))}) AS months
+    LEFT JOIN memberReports ON month = months.value AND memberId = members.id
+    WHERE coalesce(NOT participated, months.value >= membershipStartMonth))`;
+  let query = database
+    .selectFrom('members')
+    .select([...MEMBER_COLUMNS, missedMonthCount.as('missedCount')])
+    .where('membershipEndMonth', category === 'archived' ? 'is not' : 'is', null);
+  for (const term of getSearchTerms(searchQuery))
+    query = query.where(sql<boolean>`instr(searchText, ${term})`);
+  if (category === 'notRegular') query = query.where(missedMonthCount, '>', 0);
+  const rows = await query.orderBy('searchText').orderBy('id').limit(limit).offset(offset).execute();
+  return rows.map(({ missedCount, ...member }) => ({ ...member, status: toMemberStatus(missedCount) }));
+}
+
+export async function updateMemberRow(database: Database, member: Member): Promise<void> {
+  const { id, ...fields } = toMemberRow(member);
+  await database.updateTable('members').set(fields).where('id', '=', id).execute();
+}
+
+export async function deleteMemberRow(database: Database, memberId: string): Promise<void> {
+  await database.deleteFrom('members').where('id', '=', memberId).execute();
 }

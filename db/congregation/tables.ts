@@ -20,4 +20,7 @@ export interface CongregationTables {
     /** Whether a report that `summary` counts was corrected after `closedAt`. */
     hasCorrections: Generated<SqlBoolean>;
   };
+  derivedRosterCounts: { group: string; startMonth: Month; endMonth: Month; memberCount: number };
+  /** Counts the reports of members on the roster in `month`, by their current group. */
+  derivedReceivedCounts: { month: Month; group: string; reportCount: number };
 }

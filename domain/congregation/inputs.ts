@@ -26,6 +26,9 @@ export type MemberInput = z.input<typeof memberSchema>;
 /** `membershipStartMonth` defaults to the reporting month. */
 export type NewMemberInput = Partial<MemberInput> & Pick<MemberInput, 'displayName'>;
 
+export const groupSchema = z.object({ name: nameSchema });
+export type GroupInput = z.input<typeof groupSchema>;
+
 /** Empty text becomes null: hours that were not reported differ from 0 hours. */
 const optionalHoursSchema = z
   .union([z.string(), z.number(), z.null()])

@@ -1,14 +1,13 @@
 import { addMonths, type Month } from '@/domain/dates';
 
-import type { MemberReportFields } from './inputs';
-import type { Member, MemberReport } from './models';
+import type { MemberReportFields, MemberReportInput } from './inputs';
+import type { Member, MemberReport, ReportKey } from './models';
 
-/** Returns the first open month from `month` on, or null for history from before the membership. */
-function findCountedMonth(member: Member, month: Month, closedMonths: ReadonlySet<Month>): Month | null {
-  if (month < member.membershipStartMonth) return null;
-  let countedMonth = month;
-  while (closedMonths.has(countedMonth)) countedMonth = addMonths(countedMonth, 1);
-  return countedMonth;
+/** Returns `month` itself if it is open. */
+export function findNextOpenMonth(month: Month, closedMonths: ReadonlySet<Month>): Month {
+  let openMonth = month;
+  while (closedMonths.has(openMonth)) openMonth = addMonths(openMonth, 1);
+  return openMonth;
 }
 
 export function isLateReport({ month, countedMonth }: Pick<MemberReport, 'month' | 'countedMonth'>): boolean {
@@ -32,11 +31,26 @@ export function buildMemberReport({
   const role = fields.role ?? previousReport?.role ?? member.role;
   return {
     group: member.group,
-    countedMonth: findCountedMonth(member, fields.month, closedMonths),
+    countedMonth:
+      fields.month < member.membershipStartMonth ? null : findNextOpenMonth(fields.month, closedMonths),
     receivedAt,
     ...previousReport,
     ...fields,
     role,
     ...(role === 'publisher' && { hours: null, creditHours: null }),
   };
+}
+
+export type ReportChanges = Omit<MemberReportInput, keyof ReportKey>;
+
+/** Merges `changes` into a report. Studies or hours imply "shared", and "did not share" clears both. */
+export function applyReportChanges(
+  previousReport: MemberReport | null,
+  changes: ReportChanges,
+): ReportChanges {
+  const merged = { ...previousReport, ...changes };
+  if (changes.participated === false) return { ...merged, studies: 0, hours: null };
+  return Number(changes.studies) > 0 || Number(changes.hours) > 0
+    ? { ...merged, participated: true }
+    : merged;
 }

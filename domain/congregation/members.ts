@@ -46,3 +46,7 @@ export function calculateMemberStatus({
 export function describeMember({ group, role }: Pick<Member, 'group' | 'role'>): string {
   return joinDetails([group, t(`common.roles.${role}`)]);
 }
+
+export function formatGroup(group: string): string {
+  return group || t('congregation.noGroup');
+}

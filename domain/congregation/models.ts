@@ -24,3 +24,19 @@ export interface MemberReport {
   countedMonth: Month | null;
   receivedAt: string;
 }
+
+export type ReportKey = Pick<MemberReport, 'memberId' | 'month'>;
+
+/** One member's month, as a row of the collection list or of the record card. */
+export interface ReportEntry extends ReportKey {
+  /** The report's role, or the member's while `report` is null. */
+  role: Role;
+  report: Pick<MemberReport, 'participated' | 'studies' | 'hours' | 'creditHours' | 'countedMonth'> | null;
+}
+
+export interface CollectionEntry extends ReportEntry, Pick<Member, 'displayName' | 'group'> {}
+
+export interface CollectionCounts {
+  memberCount: number;
+  receivedCount: number;
+}

@@ -1,9 +1,10 @@
+import { t } from '@/constants/text';
 import type { Month } from '@/domain/dates';
 import type { Role } from '@/domain/roles';
 import { compareText } from '@/utils/text';
 
 import { isLateReport } from './memberReports';
-import { getActivityWindowStart, isOnRoster } from './members';
+import { formatGroup, getActivityWindowStart, isOnRoster } from './members';
 import type { Member, MemberReport } from './models';
 
 /** Special pioneers report elsewhere, so they are in no total. */
@@ -20,6 +21,7 @@ export interface ReportSubtotal extends ReportTotals {
   group: string;
   role: Role;
   lateReportCount: number;
+  missingHoursCount: number;
 }
 
 export interface SummaryTotals {
@@ -27,6 +29,8 @@ export interface SummaryTotals {
   totalsByRole: Record<(typeof COUNTED_ROLES)[number], ReportTotals>;
   totalsByGroup: (ReportTotals & { group: string })[];
   lateReportCount: number;
+  /** The number of pioneers' reports that shared but give no hours. */
+  missingHoursCount: number;
 }
 
 /** What closing a month stores. It identifies no member, so erasing one leaves it intact. */
@@ -53,7 +57,9 @@ export function compareGroups(left: string, right: string): number {
 export function combineSubtotals(subtotals: readonly ReportSubtotal[]): SummaryTotals {
   const counted = subtotals
     .filter(({ role }) => role !== 'special_pioneer')
-    .map((subtotal) => (subtotal.role === 'publisher' ? { ...subtotal, hours: 0 } : subtotal));
+    .map((subtotal) =>
+      subtotal.role === 'publisher' ? { ...subtotal, hours: 0, missingHoursCount: 0 } : subtotal,
+    );
   const sumRole = (role: Role) => sumTotals(counted.filter((subtotal) => subtotal.role === role));
   return {
     totals: sumTotals(counted),
@@ -66,6 +72,7 @@ export function combineSubtotals(subtotals: readonly ReportSubtotal[]): SummaryT
       .sort(compareGroups)
       .map((group) => ({ group, ...sumTotals(counted.filter((subtotal) => subtotal.group === group)) })),
     lateReportCount: counted.reduce((count, subtotal) => count + subtotal.lateReportCount, 0),
+    missingHoursCount: counted.reduce((count, subtotal) => count + subtotal.missingHoursCount, 0),
   };
 }
 
@@ -94,6 +101,7 @@ export function calculateCongregationSummary({
       studies: report.studies,
       hours: report.hours ?? 0,
       lateReportCount: Number(isLateReport(report)),
+      missingHoursCount: Number(report.hours === null),
     });
   }
   const rosterIds = members.filter((member) => isOnRoster(member, month)).map(({ id }) => id);
@@ -109,4 +117,22 @@ export function toSummaryFigures({
   ...figures
 }: ReturnType<typeof calculateCongregationSummary>): SummaryFigures {
   return { ...figures, missingReportCount: missingMemberIds.length };
+}
+
+/** The columns of a table of totals, in order. */
+export const TOTAL_NAMES = ['reportCount', 'studies', 'hours'] as const;
+
+/** `hours` is null for publishers, who report none. */
+export type TotalsRow = Omit<ReportTotals, 'hours'> & { label: string; hours: number | null };
+
+export function listRoleRows({ totalsByRole }: SummaryTotals): TotalsRow[] {
+  return COUNTED_ROLES.map((role) => ({
+    ...totalsByRole[role],
+    ...(role === 'publisher' && { hours: null }),
+    label: t(`congregation.summary.roles.${role}`),
+  }));
+}
+
+export function listGroupRows({ totalsByGroup }: SummaryTotals): TotalsRow[] {
+  return totalsByGroup.map(({ group, ...totals }) => ({ ...totals, label: formatGroup(group) }));
 }

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Banner, useActionRunner } from '@/components/ui';
+import { t } from '@/constants/text';
+import { formatDay, toDay } from '@/domain/dates';
+import { useCloseMonth } from '@/hooks/congregation';
+import type { CongregationSummary } from '@/services/congregation';
+
+export function SummaryStatus({ summary }: { summary: CongregationSummary }) {
+  const navigation = useNavigation();
+  const closeMonth = useCloseMonth();
+  const runAction = useActionRunner();
+  const { month, figures, closedAt, correctedTotals } = summary;
+  if (correctedTotals)
+    return (
+      <Banner
+        tone="warning"
+        title={t('congregation.summary.corrected.title')}
+        message={t('congregation.summary.corrected.message', { ...correctedTotals.totals })}
+        actions={[
+          {
+            label: t('congregation.summary.corrected.update'),
+            onPress: () => runAction(() => closeMonth(month)),
+          },
+        ]}
+      />
+    );
+  if (closedAt)
+    return (
+      <Banner
+        tone="success"
+        icon="lock-closed"
+        message={t('congregation.summary.closedOn', { day: formatDay(toDay(new Date(closedAt))) })}
+      />
+    );
+  if (figures.missingHoursCount === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={t('congregation.summary.missingHours', { count: figures.missingHoursCount })}
+      actions={[
+        {
+          label: t('congregation.summary.checkReports'),
+          onPress: () => navigation.navigate('ReportCollection', { month, status: 'received' }),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const CONGREGATION_TOPICS = ['members', 'memberReports', 'closedMonths'] as const;
