@@ -1,5 +1,9 @@
 import type { ScreenGetters } from '@/app/navigation/screenTypes';
 
-export type BadgesRoutes = Record<never, never>;
+import { BadgesScreen } from './BadgesScreen';
 
-export const badgesScreens: ScreenGetters<BadgesRoutes> = {};
+export interface BadgesRoutes {
+  Badges: undefined;
+}
+
+export const badgesScreens: ScreenGetters<BadgesRoutes> = { Badges: () => BadgesScreen };

@@ -1,1 +1,8 @@
-export type BadgeTables = Record<never, never>;
+import type { AwardedBadge, MetGoalPeriod } from '@/domain/badges';
+
+export interface BadgeTables {
+  /** The badges that are awarded once. */
+  badges: Omit<AwardedBadge, 'goalPeriod'>;
+  /** One `goal_met` badge per metric and period. */
+  goalBadges: MetGoalPeriod & Pick<AwardedBadge, 'earnedDate' | 'earnedAt'>;
+}

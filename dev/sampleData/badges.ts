@@ -1,3 +1,7 @@
+import { awardBadges } from '@/services/badges';
+
 import type { SampleOptions } from './sampleSizes';
 
-export async function insertBadgeSamples(_options: SampleOptions): Promise<void> {}
+export async function insertBadgeSamples({ context }: SampleOptions): Promise<void> {
+  await awardBadges(context);
+}

@@ -1,0 +1,4 @@
+export * from './families';
+export { buildRoundedRect } from './geometry';
+export * from './ornaments';
+export * from './palettes';

@@ -1,0 +1,2 @@
+export * from './awards';
+export * from './records';

@@ -1,0 +1,3 @@
+export * from './awards';
+export * from './badgeSvg';
+export * from './overview';
