@@ -1,5 +1,10 @@
 import type { ScreenGetters } from '@/app/navigation/screenTypes';
+import type { Month } from '@/domain/dates';
 
-export type YearReviewRoutes = Record<never, never>;
+import { YearReviewScreen } from './YearReviewScreen';
 
-export const yearReviewScreens: ScreenGetters<YearReviewRoutes> = {};
+export interface YearReviewRoutes {
+  YearReview: { yearStartMonth: Month } | undefined;
+}
+
+export const yearReviewScreens: ScreenGetters<YearReviewRoutes> = { YearReview: () => YearReviewScreen };

@@ -1,1 +1,32 @@
-export const yearReview = {} as const;
+export const yearReview = {
+  title: 'Year in review',
+  documentTitle: 'Year in review {{year}}',
+  range: '{{start}} to {{end}}',
+  runningRange: 'Since {{start}}',
+  sharePdf: 'Share as a PDF',
+  participatedMonths_one: 'Shared in {{count, number}} month',
+  participatedMonths_other: 'Shared in {{count, number}} months',
+  activeDays: 'Active days',
+  totals: 'Totals',
+  studiesNote: 'Each Bible study counts once a month, as on your reports.',
+  bestMonth: 'Best month: {{month}}',
+  values: {
+    returnVisits_one: '{{count, number}} return visit',
+    returnVisits_other: '{{count, number}} return visits',
+    studies_one: '{{count, number}} Bible study',
+    studies_other: '{{count, number}} Bible studies',
+    placements_one: '{{count, number}} placement',
+    placements_other: '{{count, number}} placements',
+    videos_one: '{{count, number}} video showing',
+    videos_other: '{{count, number}} video showings',
+  },
+  chartTitle: '{{metric}} by month',
+  month: 'Month',
+  participated: 'Shared',
+  streaks: 'Longest streaks',
+  badges: 'Badges earned',
+  empty: {
+    title: 'Nothing recorded in {{year}}',
+    message: 'Log activity or mark a month as shared, and that year’s story will appear here.',
+  },
+} as const;
