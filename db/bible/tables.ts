@@ -1,1 +1,7 @@
-export type BibleTables = Record<never, never>;
+import type { Bookmark, Highlight, VerseNote } from '@/domain/bible';
+
+export interface BibleTables {
+  highlights: Highlight;
+  bookmarks: Bookmark;
+  verseNotes: VerseNote;
+}

@@ -1,0 +1,5 @@
+export interface VerseReference {
+  book: number;
+  chapter: number;
+  verse: number;
+}
