@@ -1,5 +1,9 @@
 import type { ScreenGetters } from '@/app/navigation/screenTypes';
 
-export type RosterRoutes = Record<never, never>;
+import { RosterImportScreen } from './RosterImportScreen';
 
-export const rosterScreens: ScreenGetters<RosterRoutes> = {};
+export interface RosterRoutes {
+  RosterImport: undefined;
+}
+
+export const rosterScreens: ScreenGetters<RosterRoutes> = { RosterImport: () => RosterImportScreen };

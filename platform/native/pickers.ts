@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { Pickers } from '@/platform/pickers';
 
@@ -9,7 +10,8 @@ import { toByteSource } from './files';
 export const pickers: Pickers = {
   async pickDocument() {
     // Providers report unreliable MIME types for .csv and .sheaf, so the caller checks the content.
-    const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+    // iOS already returns a private copy. A second one would leave the first behind after `dispose`.
+    const asset = (await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'ios' })).assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
     return {

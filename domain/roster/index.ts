@@ -1,0 +1,4 @@
+export * from './header';
+export * from './importPlan';
+export * from './models';
+export * from './table';

@@ -1,0 +1,3 @@
+export * from './delimitedText';
+export * from './importRoster';
+export * from './rosterFile';
