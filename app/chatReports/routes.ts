@@ -1,5 +1,13 @@
 import type { ScreenGetters } from '@/app/navigation/screenTypes';
+import type { Month } from '@/domain/dates';
 
-export type ChatReportsRoutes = Record<never, never>;
+import { PasteReportsScreen } from './PasteReportsScreen';
 
-export const chatReportsScreens: ScreenGetters<ChatReportsRoutes> = {};
+export interface ChatReportsRoutes {
+  /** `month` is offered for the reports that name none. */
+  PasteReports: { month: Month };
+}
+
+export const chatReportsScreens: ScreenGetters<ChatReportsRoutes> = {
+  PasteReports: () => PasteReportsScreen,
+};

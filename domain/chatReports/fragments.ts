@@ -1,0 +1,129 @@
+import type { Month } from '@/domain/dates';
+
+import type { MemberIndex } from './memberIndex';
+import { findMentions, type Subject } from './mentions';
+import { readSheafReport } from './sheafText';
+import { hasReportData, readStatement, type Statement } from './statements';
+import { tokenize } from './tokens';
+import { FIRST_PERSON_WORDS, MONTH_NUMBERS } from './vocabulary';
+
+const LIST_MARKER = /^\d{1,4}[.)] +(?=\D)/;
+const COMMENT_LINE = /^\W{0,3}(comments?|remarks?|notes?)\W{0,2}:/i;
+const VALUE_LINE = /^(\d[\d:.,]*|yes|no|none)$/i;
+
+export interface ParseContext {
+  memberIndex: MemberIndex;
+  currentMonth: Month;
+}
+
+/** A line, or the part of one that is about one person and month, or a whole report in Sheaf's own text. */
+export interface Fragment {
+  /** The fragment's source is `lines.slice(startLineIndex, endLineIndex)`. */
+  startLineIndex: number;
+  endLineIndex: number;
+  subject: Subject | null;
+  statement: Statement;
+  isFirstPerson: boolean;
+  /** `afterComment` is typed text that may be the rest of the comment in a Sheaf report. */
+  origin: 'typed' | 'sheaf' | 'afterComment';
+}
+
+type LinePart = Pick<Fragment, 'subject' | 'statement' | 'isFirstPerson'>;
+
+function createPart(words: string[], subject: Subject | null, currentMonth: Month): LinePart {
+  // The "my" of "my wife" is the last word before a mention, and does not make the text about the sender.
+  const isFirstPerson = words.some(
+    (word, index) =>
+      FIRST_PERSON_WORDS.has(word) &&
+      !(word === 'my' && /^(wife|husband|son|daughter|-)$/.test(words[index + 1] ?? '-')),
+  );
+  return { subject, statement: readStatement(words, currentMonth), isFirstPerson };
+}
+
+/** Splits "Aug 47 hrs, Sept 53 hrs" before each later month, provided that every month precedes its data. */
+function splitByMonth(words: string[], subject: Subject | null, currentMonth: Month): LinePart[] {
+  const wholePart = createPart(words, subject, currentMonth);
+  const monthIndexes = words.flatMap((word, index) => (MONTH_NUMBERS.has(word) ? [index] : []));
+  if (monthIndexes.length < 2 || wholePart.statement.months.length < 2 || wholePart.statement.isUncertain)
+    return [wholePart];
+  if (hasReportData(readStatement(words.slice(0, monthIndexes[0]), currentMonth))) return [wholePart];
+  const parts = monthIndexes.map((startIndex, index) =>
+    createPart(words.slice(index === 0 ? 0 : startIndex, monthIndexes[index + 1]), subject, currentMonth),
+  );
+  return parts.every(({ statement }) => hasReportData(statement)) ? parts : [wholePart];
+}
+
+function splitLine(line: string, { memberIndex, currentMonth }: ParseContext): LinePart[] {
+  const tokens = tokenize(line.replace(LIST_MARKER, ''));
+  const words = tokens.map(({ text }) => text);
+  if (COMMENT_LINE.test(line)) {
+    // Only credit is customarily reported in a remark.
+    const statement = readStatement(words, currentMonth);
+    const isUncertain = statement.figures.some(([kind]) => kind !== 'credit' || statement.isUncertain);
+    return [{ subject: null, isFirstPerson: false, statement: { ...statement, months: [], isUncertain } }];
+  }
+  const mentions = findMentions(tokens, memberIndex);
+  if (mentions.length === 0) return splitByMonth(words, null, currentMonth);
+
+  const openingWords = words.slice(0, mentions[0].startIndex);
+  const opening = createPart(openingWords, null, currentMonth);
+  const wordLists = mentions.map(({ endIndex }, index) =>
+    words.slice(endIndex, mentions[index + 1]?.startIndex),
+  );
+  // "I shared, and Grace did 50 hours" holds two reports.
+  const isOpeningSeparate =
+    hasReportData(opening.statement) && hasReportData(readStatement(wordLists[0], currentMonth));
+  if (!isOpeningSeparate) wordLists[0] = [...openingWords, '-', ...wordLists[0]];
+  const partLists = mentions.map((mention, index) => splitByMonth(wordLists[index], mention, currentMonth));
+
+  // "Peter and Grace shared" says the same of both, but its figures may be joint ones.
+  for (let index = mentions.length - 2; index >= 0; index--) {
+    const [[part], [nextPart]] = [partLists[index], partLists[index + 1]];
+    if (hasReportData(part.statement) || wordLists[index].at(-1) !== 'and') continue;
+    nextPart.statement.isUncertain ||= nextPart.statement.figures.some(([, value]) => value > 0);
+    if (nextPart.statement.months.length === 0) nextPart.statement.months = part.statement.months;
+    part.statement = nextPart.statement;
+  }
+  const parts = [...(isOpeningSeparate ? [opening] : []), ...partLists.flat()];
+  for (const { statement } of parts) {
+    if (statement.months.length === 0 && hasReportData(statement))
+      statement.months = opening.statement.months;
+    // In "50 hrs Ana, 30 hrs José", each name may follow its figures.
+    statement.isUncertain ||= isOpeningSeparate && !opening.isFirstPerson;
+  }
+  return parts;
+}
+
+export function listFragments(lines: string[], context: ParseContext): Fragment[] {
+  const fragments: Fragment[] = [];
+  let origin: Fragment['origin'] = 'typed';
+  let endLineIndex = 0;
+  while (endLineIndex < lines.length) {
+    const startLineIndex = endLineIndex++;
+    let line = lines[startLineIndex];
+    if (line === '') continue;
+    const report = readSheafReport(lines, startLineIndex, context.currentMonth);
+    if (report) {
+      const { reporterName, statement } = report;
+      const subject: Subject | null = reporterName
+        ? { ...context.memberIndex.matchName(reporterName), position: 'introduced' }
+        : null;
+      endLineIndex = startLineIndex + report.lineCount;
+      fragments.push({
+        startLineIndex,
+        endLineIndex,
+        subject,
+        statement,
+        isFirstPerson: false,
+        origin: 'sheaf',
+      });
+      origin = report.hasComment ? 'afterComment' : 'typed';
+      continue;
+    }
+    // A form may put each value on the line after its label.
+    if (!/\d/.test(line) && VALUE_LINE.test(lines[endLineIndex] ?? '')) line += ` ${lines[endLineIndex++]}`;
+    for (const part of splitLine(line, context))
+      fragments.push({ ...part, startLineIndex, endLineIndex, origin });
+  }
+  return fragments;
+}

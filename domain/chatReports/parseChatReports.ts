@@ -1,0 +1,157 @@
+import { t } from '@/constants/text';
+import { type Day, getMonthOf } from '@/domain/dates';
+import { ValidationError } from '@/domain/validation';
+import { joinDetails } from '@/utils/text';
+
+import { listFragments, type ParseContext } from './fragments';
+import { createMemberIndex, type NameMatch } from './memberIndex';
+import { type ChatMessage, splitMessages } from './messages';
+import { type ChatFigures, type ChatMember, type ChatReport, MAX_CHAT_TEXT_LENGTH } from './models';
+import { groupSegments, type Segment } from './segments';
+import { hasReportData, mergeStatements, type Statement } from './statements';
+import type { FigureKind } from './vocabulary';
+
+const MAX_CANDIDATE_COUNT = 5;
+
+function getOnlyMember(match: NameMatch | null): ChatMember | null {
+  return match?.members.length === 1 && match.quality !== 'similar' ? match.members[0] : null;
+}
+
+/** Returns null unless the text leaves one possibility. `isList` is true for a message with several reports. */
+function identifyMember(
+  { subject, fragments }: Segment,
+  senderMatch: NameMatch | null,
+  isList: boolean,
+): ChatMember | null {
+  const sender = getOnlyMember(senderMatch);
+  if (!subject) return sender;
+  if (sender && !isList && subject.quality !== 'similar' && subject.members.includes(sender)) return sender;
+  const member = getOnlyMember(subject);
+  if (!member || member === sender) return member;
+  if (subject.quality === 'full' && (!sender || subject.position === 'introduced')) return member;
+  if (subject.position === 'introduced' && !sender) return member;
+
+  // What remains may name the addressee: "Tom, I did 10 hours", or "10 hours. Thanks, Tom".
+  if (subject.position === 'other' || fragments.some(({ isFirstPerson }) => isFirstPerson)) return null;
+  const getSurname = ({ displayName }: ChatMember) => displayName.split(' ').at(-1);
+  const isRelative = sender !== null && getSurname(sender) === getSurname(member);
+  return !senderMatch ||
+    isList ||
+    isRelative ||
+    subject.quality === 'full' ||
+    subject.position === 'introduced'
+    ? member
+    : null;
+}
+
+function resolveFigures({
+  figures,
+  participationValues,
+  unpairedTerms,
+  isUncertain,
+}: Statement): ChatFigures & { isUncertain: boolean } {
+  const values = new Map(figures);
+  const minutes = values.get('minutes');
+  const hours = values.get('hours') ?? (minutes === undefined ? undefined : minutes / 60);
+  const credit = values.get('credit');
+  const studies = values.get('studies') ?? 0;
+  const hasActivity = figures.some(([kind, value]) => kind !== 'credit' && value > 0);
+  const [participated = true] = participationValues;
+  return {
+    participated,
+    studies: Math.floor(studies),
+    hours: hours === undefined ? null : Math.floor(hours),
+    creditHours: credit === undefined ? null : Math.floor(credit),
+    isUncertain:
+      isUncertain ||
+      !Number.isInteger(studies) ||
+      (participationValues.length === 0 && !hasActivity) ||
+      participationValues.includes(!participated) ||
+      (!participated && Boolean(hours || studies)) ||
+      (values.has('hours') && (minutes ?? 0) >= 60) ||
+      figures.some(([kind, value]) => /hours|credit|studies/.test(kind) && values.get(kind) !== value) ||
+      unpairedTerms.some(
+        (term) =>
+          typeof term === 'number' || (/hours|credit|studies/.test(term) && !values.has(term as FigureKind)),
+      ),
+  };
+}
+
+function combineSegment({ fragments, heading, subject }: Segment): Statement {
+  const statement = mergeStatements(fragments.map((fragment) => fragment.statement));
+  if (!heading) return statement;
+  return {
+    ...statement,
+    ...(statement.months.length === 0 && {
+      months: heading.months,
+      isUncertain: statement.isUncertain || heading.isUncertain,
+    }),
+    ...(subject &&
+      statement.participationValues.length === 0 && { participationValues: heading.participationValues }),
+  };
+}
+
+function getConfidence(
+  { fragments, subject }: Segment,
+  statement: Statement,
+  isUncertain: boolean,
+): ChatReport['confidence'] {
+  const [{ origin }] = fragments;
+  const hasMonth = statement.months.length > 0;
+  if (!hasReportData(statement)) {
+    const hasNumber = statement.unpairedTerms.some((term) => typeof term === 'number');
+    const clueCount = [hasMonth, hasNumber, subject?.members.length].filter(Boolean).length;
+    return origin === 'sheaf' || clueCount > 1 ? 'uncertain' : 'none';
+  }
+  if (origin === 'afterComment' && !(hasMonth && subject?.position === 'leading'))
+    return hasMonth || subject?.members.length ? 'uncertain' : 'none';
+  return isUncertain ? 'uncertain' : 'certain';
+}
+
+function parseMessage(message: ChatMessage, context: ParseContext): ChatReport[] {
+  const senderMatch = message.sender === null ? null : context.memberIndex.matchName(message.sender);
+  const segments = groupSegments(listFragments(message.lines, context), message);
+  const isList = new Set(segments.filter(({ hasData }) => hasData).map(({ subject }) => subject)).size > 1;
+
+  return segments.map((segment) => {
+    const { fragments, subject } = segment;
+    const statement = combineSegment(segment);
+    const { isUncertain, ...figures } = resolveFigures(statement);
+    const confidence = getConfidence(segment, statement, isUncertain);
+    const member = identifyMember(segment, senderMatch, isList);
+    const candidates = [senderMatch, subject].flatMap(
+      (match) => match?.members.slice(0, MAX_CANDIDATE_COUNT) ?? [],
+    );
+    const body = message.lines
+      .slice(fragments[0].startLineIndex, fragments[fragments.length - 1].endLineIndex)
+      .join('\n');
+    const [month, otherMonth] = statement.months;
+    return {
+      ...figures,
+      sourceText: joinDetails([message.sender, body], ': '),
+      memberId: member?.id ?? null,
+      candidateIds: [...new Set(candidates.map(({ id }) => id))].slice(0, MAX_CANDIDATE_COUNT),
+      month: month && !otherMonth && month <= context.currentMonth ? month : null,
+      ...(statement.isAuxiliary && { role: 'auxiliary_pioneer' as const }),
+      confidence,
+    };
+  });
+}
+
+/** Returns an entry for each report in `text`, and for each message without one. Throws a ValidationError for text that is empty or too long. */
+export function parseChatReports({
+  text,
+  members,
+  currentDate,
+}: {
+  text: string;
+  members: readonly ChatMember[];
+  currentDate: Day;
+}): ChatReport[] {
+  if (text.length > MAX_CHAT_TEXT_LENGTH)
+    throw new ValidationError('text', t('chatReports.errors.tooLong', { max: MAX_CHAT_TEXT_LENGTH }));
+  const context = { memberIndex: createMemberIndex(members), currentMonth: getMonthOf(currentDate) };
+  const reports = splitMessages(text).flatMap((message) => parseMessage(message, context));
+  if (reports.length === 0) throw new ValidationError('text', t('chatReports.errors.empty'));
+  return reports;
+}

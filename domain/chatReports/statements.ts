@@ -1,0 +1,114 @@
+import { addMonths, type Month } from '@/domain/dates';
+
+import { type Figure, precedesUnit, readFigures } from './figures';
+import { readMonth } from './months';
+import { isPunctuation, isUnknownWord, splitAfter } from './tokens';
+import {
+  ABSENCE_WORDS,
+  ACTIVITY_WORDS,
+  AFFIRMATIVE_ANSWERS,
+  AUXILIARY_WORDS,
+  NEGATIONS,
+  NEGATIVE_ANSWERS,
+  PARTICIPATION_WORDS,
+  PAST_VERBS,
+  QUALIFIER_WORDS,
+  TENTATIVE_WORDS,
+} from './vocabulary';
+
+/** An older month without a year is more likely a name, such as April, or a month still to come. */
+const MAX_IMPLIED_MONTH_AGE = 4;
+
+/** What some text says, apart from whom it is about. Entries may contradict each other. */
+export interface Statement {
+  figures: Figure[];
+  participationValues: boolean[];
+  months: Month[];
+  /** Units without a number, and numbers without a unit. */
+  unpairedTerms: (string | number)[];
+  isAuxiliary: boolean;
+  isUncertain: boolean;
+}
+
+export function mergeStatements(statements: Statement[]): Statement {
+  return {
+    figures: statements.flatMap(({ figures }) => figures),
+    participationValues: statements.flatMap(({ participationValues }) => participationValues),
+    months: [...new Set(statements.flatMap(({ months }) => months))],
+    unpairedTerms: statements.flatMap(({ unpairedTerms }) => unpairedTerms),
+    isAuxiliary: statements.some(({ isAuxiliary }) => isAuxiliary),
+    isUncertain: statements.some(({ isUncertain }) => isUncertain),
+  };
+}
+
+export function hasReportData({ figures, participationValues }: Statement): boolean {
+  return figures.length + participationValues.length > 0;
+}
+
+function readParticipation(clause: string[]): boolean[] {
+  const words = clause.filter(
+    (word, index) => !isPunctuation(word) && !(word === 'no' && precedesUnit(clause, index)),
+  );
+  if (words.some((word, index) => ABSENCE_WORDS.has(word) && !isUnknownWord(words[index + 1])))
+    return [false];
+  const answers = words
+    .filter((word) => AFFIRMATIVE_ANSWERS.has(word) || NEGATIVE_ANSWERS.has(word))
+    .map((word) => AFFIRMATIVE_ANSWERS.has(word));
+  const verbIndex = words.findIndex(
+    (word, index) =>
+      (PARTICIPATION_WORDS.has(word) || ACTIVITY_WORDS.has(word)) &&
+      !/^(reports?|group|year)$/.test(words[index + 1]),
+  );
+  // Beside an unknown word, as in "no problem", an answer is about something else.
+  if (verbIndex === -1) return words.some(isUnknownWord) ? [] : answers;
+  const precedingWords = words.slice(0, verbIndex);
+  const negationIndex = precedingWords.findIndex((word) => NEGATIONS.has(word));
+  // Across an unknown word, as in "not feeling well so shared by letter", the negation's scope is unclear.
+  if (negationIndex !== -1)
+    return precedingWords.slice(negationIndex).some(isUnknownWord) || precedingWords.includes('well')
+      ? [true, false]
+      : [false, ...answers];
+  if (answers.length > 0)
+    return words.some((word, index) => word === 'no' && isUnknownWord(words[index + 1]))
+      ? [true, false]
+      : answers;
+  const isStated =
+    words.some((word) => PARTICIPATION_WORDS.has(word)) ||
+    precedingWords.some((word) => PAST_VERBS.has(word));
+  const isAway = words[verbIndex] === 'out' && /^(of|sick|ill)$/.test(words[verbIndex + 1]);
+  return isStated && !isAway ? [true] : [];
+}
+
+function readClause(words: string[]): Statement {
+  const { figures, unpairedTerms, isAmbiguous } = readFigures(words);
+  const isNegated = words.some((word) => word !== 'no' && NEGATIONS.has(word));
+  return {
+    figures,
+    participationValues: readParticipation(words),
+    months: [],
+    unpairedTerms,
+    isAuxiliary: !isNegated && words.some((word) => AUXILIARY_WORDS.has(word)),
+    isUncertain:
+      isAmbiguous ||
+      (isNegated ? figures.some(([, value]) => value > 0) : figures.length > 0 && words.includes('any')),
+  };
+}
+
+function readSentence(words: string[], currentMonth: Month): Statement[] {
+  const statement = mergeStatements(splitAfter(words, /^([,;/|]|but|so)$/).map(readClause));
+  const isTentative = words.some((word, index) => TENTATIVE_WORDS.has(word) && words[index + 1] !== 'find');
+  if (isTentative && !hasReportData(statement)) return [];
+  const months = words.flatMap((_, index) => readMonth(words, index, currentMonth) ?? []);
+  const isUncertain =
+    statement.isUncertain ||
+    isTentative ||
+    (statement.figures.length > 0 && words.some((word) => QUALIFIER_WORDS.has(word))) ||
+    months.some(({ month, hasYear }) => !hasYear && month < addMonths(currentMonth, -MAX_IMPLIED_MONTH_AGE));
+  return [{ ...statement, months: months.map(({ month }) => month), isUncertain }];
+}
+
+export function readStatement(words: string[], currentMonth: Month): Statement {
+  return mergeStatements(
+    splitAfter(words, /^[.!?]$/).flatMap((sentence) => readSentence(sentence, currentMonth)),
+  );
+}
