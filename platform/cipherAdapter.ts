@@ -61,11 +61,12 @@ export function createCipherAdapter<Bytes>(
       return {
         update: (ciphertext) => toPlainBytes(decipher.update(ciphertext)),
         verifyTag(tag) {
+          // OpenSSL also accepts a truncated tag.
+          if (tag.length !== 16) return false;
           try {
             decipher.setAuthTag(toBuffer(tag));
             decipher.final();
-            // OpenSSL also accepts a truncated tag.
-            return tag.length === 16;
+            return true;
           } catch {
             return false;
           }

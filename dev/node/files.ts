@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { constants, existsSync } from 'node:fs';
 import { appendFile, mkdir, open, readdir, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -25,7 +25,8 @@ export function createFileStore(rootDirectory: string): FileStore {
       await mkdir(path.dirname(resolvePath(filePath)), { recursive: true });
       await writeFile(resolvePath(filePath), bytes);
     },
-    appendFile: (filePath, bytes) => appendFile(resolvePath(filePath), bytes),
+    appendFile: (filePath, bytes) =>
+      appendFile(resolvePath(filePath), bytes, { flag: constants.O_WRONLY | constants.O_APPEND }),
     listDirectory: async (filePath) =>
       existsSync(resolvePath(filePath)) ? readdir(resolvePath(filePath)) : [],
     deletePath: (filePath) => rm(resolvePath(filePath), { recursive: true, force: true }),

@@ -11,8 +11,26 @@ export function resolveFile(path: FilePath): File {
   return new File(...resolveSegments(path));
 }
 
-export function toByteSource(file: File): ByteSource {
+function assertExists(file: File): void {
   if (!file.exists) throw new Error(`File ${file.name} does not exist`);
+}
+
+/**
+ * `File.write` mishandles a full disk: appending raises an Objective-C exception on iOS, and Android
+ * ignores a short write. A handle throws an ordinary error on both.
+ */
+function appendBytes(file: File, bytes: Uint8Array): void {
+  assertExists(file);
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
+
+export function toByteSource(file: File): ByteSource {
+  assertExists(file);
   const sizeBytes = file.size;
   return {
     sizeBytes,
@@ -33,9 +51,9 @@ export const files: FileStore = {
   async writeFile(path, bytes) {
     const file = resolveFile(path);
     file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
+    appendBytes(file, bytes);
   },
-  appendFile: async (path, bytes) => resolveFile(path).write(bytes, { append: true }),
+  appendFile: async (path, bytes) => appendBytes(resolveFile(path), bytes),
   async listDirectory(path) {
     const directory = new Directory(...resolveSegments(path));
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
