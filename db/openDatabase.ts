@@ -1,6 +1,6 @@
 import type { SqlConnection } from '@/platform/sql';
 
-import { createDialect, createDriver } from './driver';
+import { createDialect, createDriver, TRUNCATE_WAL_SQL } from './driver';
 import { CompiledQuery, Kysely } from './kysely';
 import { MIGRATIONS } from './migrations';
 import type { Database, Schema } from './schema';
@@ -40,12 +40,24 @@ export async function checkIntegrity(database: Database): Promise<void> {
   if (result !== 'ok') throw new Error(`database disk image is malformed: ${result}`);
 }
 
+/** Rewrites every page from the current rows. */
+export function vacuumDatabase(database: Database): Promise<void> {
+  return database.connection().execute(async (connection) => {
+    await connection.executeQuery(CompiledQuery.raw('VACUUM'));
+    await connection.executeQuery(CompiledQuery.raw(TRUNCATE_WAL_SQL));
+  });
+}
+
 /**
  * Takes ownership of `connection` and runs the pending `migrations`.
  * A database from a newer version is rejected before anything is written.
  */
-export async function openDatabase(connection: SqlConnection, migrations = MIGRATIONS): Promise<Database> {
-  const database = new Kysely<Schema>({ dialect: createDialect(createDriver(connection)) });
+export async function openDatabase(
+  connection: SqlConnection,
+  migrations = MIGRATIONS,
+  onSqlError?: (error: unknown) => void,
+): Promise<Database> {
+  const database = new Kysely<Schema>({ dialect: createDialect(createDriver(connection, onSqlError)) });
   try {
     const { rows } = await database.executeQuery<{ user_version: number }>(
       CompiledQuery.raw('PRAGMA user_version'),

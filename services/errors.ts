@@ -6,9 +6,14 @@ export function isDiskFullError(error: unknown): boolean {
   return /disk is full|ENOSPC|no space left|out of space|enough space/i.test(String(error));
 }
 
-/** Matches SQLITE_CORRUPT, and SQLITE_NOTADB, which SQLCipher reports when the first page fails its HMAC. */
+/**
+ * Matches SQLITE_CORRUPT and SQLITE_NOTADB. After a page fails its HMAC, SQLCipher also fails every
+ * later statement with a bare SQLITE_ERROR, whose default message is "SQL logic error".
+ */
 export function isCorruptionError(error: unknown): boolean {
-  return /disk image is malformed|malformed database schema|file is not a database/i.test(String(error));
+  return /disk image is malformed|malformed database schema|file is not a database|SQL logic error/i.test(
+    String(error),
+  );
 }
 
 /** Returns the text that users see for `error`. */

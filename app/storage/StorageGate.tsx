@@ -1,42 +1,32 @@
-import { type PropsWithChildren, useEffect, useState } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 
-import { EmptyState, ErrorState, Screen } from '@/components/ui';
-import { t } from '@/constants/text';
 import { usePlatform } from '@/hooks/core';
-import type { ServiceContext } from '@/services/context';
-import { openStorage, SchemaVersionError } from '@/services/storage';
+import { StorageActionsContext, useStorageLifecycle } from '@/hooks/storage';
 
+import { DeletionProgressScreen } from './DeletionProgressScreen';
+import { RecoveryNavigator } from './RecoveryNavigator';
 import { ServicesProvider } from './ServicesProvider';
 
-type StorageState =
-  { status: 'opening' } | { status: 'open'; context: ServiceContext } | { status: 'failed'; error: unknown };
-
-/** Renders `children` once the database is open. */
+/** Renders `children` while the database is open, and the recovery screens while it cannot be used. */
 export function StorageGate({ children }: PropsWithChildren) {
-  const platform = usePlatform();
-  const [state, setState] = useState<StorageState>({ status: 'opening' });
+  const { systemUi } = usePlatform();
+  const { state, actions } = useStorageLifecycle();
+  const hasContent = state.status !== 'closed';
 
   useEffect(() => {
-    if (state.status !== 'opening') return platform.systemUi.hideSplashScreen();
-    openStorage(platform).then(
-      (context) => setState({ status: 'open', context }),
-      (error) => setState({ status: 'failed', error }),
-    );
-  }, [platform, state.status]);
+    if (hasContent) systemUi.hideSplashScreen();
+  }, [systemUi, hasContent]);
 
-  if (state.status === 'opening') return null;
-  if (state.status === 'open') return <ServicesProvider context={state.context}>{children}</ServicesProvider>;
   return (
-    <Screen kind="standalone" title={t('common.appName')}>
-      {state.error instanceof SchemaVersionError ? (
-        <EmptyState
-          icon="arrow-up-circle"
-          title={t('storage.newerVersion.title')}
-          message={t('storage.newerVersion.message')}
-        />
-      ) : (
-        <ErrorState onRetry={() => setState({ status: 'opening' })} />
+    <StorageActionsContext value={actions}>
+      {state.status === 'open' && (
+        // The key resets the query cache and the navigation state even if React skips the state in between.
+        <ServicesProvider key={state.sessionId} context={state.context}>
+          {children}
+        </ServicesProvider>
       )}
-    </Screen>
+      {state.status === 'failed' && <RecoveryNavigator key={state.fault} fault={state.fault} />}
+      {state.status === 'deleting' && <DeletionProgressScreen />}
+    </StorageActionsContext>
   );
 }

@@ -4,6 +4,8 @@ import { insertSampleData, type SampleName } from '@/dev/sampleData';
 import type { Platform } from '@/platform';
 import { openStorage } from '@/services/storage';
 
+import { injectStorageFaults, setStorageFault } from './storageFaults';
+
 const PENDING_INSTALL_KEY = 'sheaf-dev-install';
 const TAB_LOCK_TIMEOUT_MS = 5000;
 
@@ -25,10 +27,13 @@ async function eraseInstallation(): Promise<void> {
   for (const name of await Array.fromAsync(root.keys())) await root.removeEntry(name, { recursive: true });
   for (const key of Object.keys(localStorage)) if (key.startsWith('secrets:')) localStorage.removeItem(key);
   updateDevState({ scheduledNotifications: [], isDiskFull: false });
+  setStorageFault(null);
 }
 
 /** The actions of the dev panel. Browser tests call them through `window.sheafDev`. */
 export function createDevControls(platform: Platform) {
+  injectStorageFaults(platform);
+
   function advanceClock(durationMs: number) {
     updateDevState({ clockOffsetMs: getDevState().clockOffsetMs + durationMs });
     appState.emit('active');
@@ -39,6 +44,7 @@ export function createDevControls(platform: Platform) {
     getState: getDevState,
     updateState: updateDevState,
     setAppState: appState.emit,
+    setStorageFault,
     advanceClock,
     /** `dateTime` is local, `YYYY-MM-DDTHH:mm`. */
     setClock: (dateTime: string) =>

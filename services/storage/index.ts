@@ -1,5 +1,4 @@
-export { SchemaVersionError } from '@/db/openDatabase';
-
 export type { StorageFault } from './faults';
 export { openStorage } from './openStorage';
 export { createStagingDatabase, type StagingDatabase } from './stagingDatabase';
+export { createStorageController, type StorageActions } from './storageController';

@@ -4,7 +4,7 @@ import type { Platform } from '@/platform';
 
 import { StorageError } from './faults';
 
-const KEY_RECORD_NAME = 'sheaf.databaseKey';
+export const KEY_RECORD_NAME = 'sheaf.databaseKey';
 const DATABASE_NAME_PREFIX = 'records-';
 
 /** Replaces the key record while "Delete all data" is in progress. */

@@ -1,3 +1,4 @@
+import { MIGRATIONS } from '@/db/migrations';
 import { openDatabase } from '@/db/openDatabase';
 import type { Platform } from '@/platform';
 import type { ServiceContext } from '@/services/context';
@@ -32,8 +33,12 @@ async function resolveKeyRecord(platform: Platform): Promise<KeyRecord> {
 }
 
 /** Opens the live database, or creates it on the first launch. An interrupted "Delete all data" finishes first. */
-export async function openStorage(platform: Platform): Promise<ServiceContext> {
+export async function openStorage(
+  platform: Platform,
+  onSqlError?: (error: unknown) => void,
+): Promise<ServiceContext> {
   const { databaseName, keyHex } = await resolveKeyRecord(platform);
   const connection = await platform.sql.openEncrypted(databaseName, keyHex);
-  return { database: await openDatabase(connection), platform, changes: createEmitter() };
+  const database = await openDatabase(connection, MIGRATIONS, onSqlError);
+  return { database, platform, changes: createEmitter() };
 }
