@@ -27,6 +27,10 @@ function EmptyRoster() {
       icon={MODULE_ICONS.congregation}
       title={t('congregation.dashboard.empty.title')}
       message={t('congregation.dashboard.empty.message')}
+      action={{
+        label: t('congregation.dashboard.import'),
+        onPress: () => navigation.navigate('RosterImport'),
+      }}
     >
       <Button
         variant="plain"
@@ -56,6 +60,14 @@ function Dashboard({ dashboard }: { dashboard: CongregationDashboard }) {
         />
       ) : null}
       <CollectionOverview dashboard={dashboard} />
+      <ListCard>
+        <ListRow
+          icon="chatbubbles"
+          title={t('congregation.dashboard.paste')}
+          subtitle={t('congregation.dashboard.pasteHint')}
+          onPress={() => navigation.navigate('PasteReports', { month: progress.month })}
+        />
+      </ListCard>
       <UpcomingAssignments />
       <SectionTitle
         title={t('congregation.dashboard.notRegular')}
@@ -83,6 +95,12 @@ function Dashboard({ dashboard }: { dashboard: CongregationDashboard }) {
       </ListCard>
       <SectionTitle title={t('congregation.dashboard.records')} />
       <ListCard>
+        <ListRow
+          icon="download"
+          title={t('congregation.dashboard.import')}
+          subtitle={t('congregation.dashboard.importHint')}
+          onPress={() => navigation.navigate('RosterImport')}
+        />
         <ListRow
           icon="id-card"
           title={t('congregation.exports.cards')}

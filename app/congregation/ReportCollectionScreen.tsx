@@ -77,6 +77,14 @@ export function ReportCollectionScreen({ route }: RouteProps<'ReportCollection'>
         !isKeyboardVisible && (
           <Row gap="sm" align="stretch">
             <Button
+              variant="secondary"
+              icon="chatbubbles"
+              label={t('congregation.collection.paste')}
+              accessibilityLabel={t('congregation.dashboard.paste')}
+              onPress={() => navigation.navigate('PasteReports', { month })}
+              isFlexible
+            />
+            <Button
               icon="stats-chart"
               label={t('congregation.summary.title')}
               onPress={() => navigation.navigate('CongregationSummary', { month })}
