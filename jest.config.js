@@ -12,6 +12,8 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   'victory',
+  'firebase',
+  '@firebase',
 ];
 
 /** Component tests run once under each phone preset. */
@@ -23,6 +25,8 @@ function createPhoneProject(system) {
     testMatch: ['**/*.test.jsx'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPhonePreset.js'],
+    // Firebase ships an .mjs file, which the preset's transform does not match.
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       '/node_modules/@react-native/babel-preset/',

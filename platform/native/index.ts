@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Platform } from '@/platform';
 
+import { createCloudBackup } from './backup';
 import { cryptography } from './cryptography';
 import { appState, backButton, clock, haptics, network, systemSettings, systemUi } from './device';
 import { files } from './files';
@@ -16,7 +17,7 @@ export function createNativePlatform(): Platform {
     appState,
     authentication,
     backButton,
-    backup: null,
+    backup: createCloudBackup(secrets),
     clock,
     cryptography,
     files,
