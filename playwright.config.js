@@ -1,8 +1,21 @@
 const { defineConfig } = require('@playwright/test');
 
 const { getLaunchOptions } = require('./dev/chromium');
+const { getBasePort, getEmulatorUrls } = require('./dev/firebase/settings');
 
 const port = Number(process.env.SHEAF_PORT ?? 8090);
+
+const emulatorServer = {
+  // The tsx command would kill the script before it has stopped the emulators.
+  command: 'node --import tsx dev/scripts/serveEmulators.ts',
+  url: `${getEmulatorUrls(getBasePort('test')).functionsUrl}/backupList`,
+  timeout: 180_000,
+  gracefulShutdown: { signal: 'SIGINT', timeout: 30_000 },
+};
+
+// Only the backup tests need the emulators, so a direct `playwright test` starts them only on request.
+const hasEmulators =
+  process.env.npm_lifecycle_event === 'test:browser' || 'SHEAF_EMULATOR_PORT' in process.env;
 
 module.exports = defineConfig({
   testDir: 'tests/browser',
@@ -22,5 +35,8 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: getLaunchOptions(),
   },
-  webServer: { command: `tsx dev/scripts/serveWebBuild.ts ${port}`, port },
+  webServer: [
+    { command: `tsx dev/scripts/serveWebBuild.ts ${port}`, port },
+    ...(hasEmulators ? [emulatorServer] : []),
+  ],
 });

@@ -1,3 +1,4 @@
+import type { StoreMode } from '@/dev/firebase/storeModes';
 import type { NotificationPermission, ScheduledNotification } from '@/platform/notifications';
 import type { EnrolledLevel } from '@/platform/security';
 import { createEmitter } from '@/utils/emitter';
@@ -9,6 +10,10 @@ export interface DevState {
   clockOffsetMs: number;
   isOnline: boolean;
   isDiskFull: boolean;
+  hasFirebaseSettings: boolean;
+  backupStoreMode: StoreMode;
+  /** The delay before each request while `backupStoreMode` is `slow`. */
+  backupStoreDelayMs: number;
   enrolledLevel: EnrolledLevel;
   notificationPermission: NotificationPermission;
   scheduledNotifications: ScheduledNotification[];
@@ -19,6 +24,9 @@ let state: DevState = {
   clockOffsetMs: 0,
   isOnline: true,
   isDiskFull: false,
+  hasFirebaseSettings: true,
+  backupStoreMode: 'normal',
+  backupStoreDelayMs: 3000,
   enrolledLevel: 'biometric',
   notificationPermission: 'undetermined',
   scheduledNotifications: [],

@@ -1,8 +1,9 @@
 import type { Platform } from '@/platform';
 
+import { createCloudBackup } from './backup';
 import { cryptography } from './cryptography';
 import { appState, authentication, backButton, clock, createLocalStore, network } from './device';
-import { logEvent } from './devState';
+import { getDevState, logEvent } from './devState';
 import { files } from './files';
 import { createNotifications } from './notifications';
 import { pickers } from './pickers';
@@ -10,11 +11,15 @@ import { sharing } from './sharing';
 import { sql } from './sql';
 
 export function createBrowserPlatform(): Platform {
+  const secrets = createLocalStore('secrets');
+  const backup = createCloudBackup(secrets);
   return {
     appState,
     authentication,
     backButton,
-    backup: null,
+    get backup() {
+      return getDevState().hasFirebaseSettings ? backup : null;
+    },
     clock,
     cryptography,
     files,
@@ -24,7 +29,7 @@ export function createBrowserPlatform(): Platform {
     pickers,
     preferences: createLocalStore('preferences'),
     screenCover: { enableProtection: async () => logEvent('App switcher protection on') },
-    secrets: createLocalStore('secrets'),
+    secrets,
     sharing,
     sql,
     systemSettings: {

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { type DevState, devStateChanges, getDevState, updateDevState } from '@/dev/browser/devState';
+import { TEST_LOGIN } from '@/dev/firebase/settings';
 import { toLocalDateTime } from '@/domain/dates';
 
 import type { DevControls } from './controls';
@@ -13,6 +14,11 @@ const STATE_OPTIONS: { [Key in keyof DevState]?: { label: string; values: DevSta
   isDiskFull: { label: 'Disk full', values: [false, true] },
   enrolledLevel: { label: 'Screen lock', values: ['biometric', 'passcode', 'none'] },
   notificationPermission: { label: 'Notifications', values: ['undetermined', 'granted', 'denied'] },
+  hasFirebaseSettings: { label: 'Firebase settings', values: [true, false] },
+  backupStoreMode: {
+    label: 'Backup server',
+    values: ['normal', 'slow', 'offline', 'refuse401', 'refuse500'],
+  },
 };
 
 export function DevPanel({ controls }: { controls: DevControls }) {
@@ -58,6 +64,12 @@ export function DevPanel({ controls }: { controls: DevControls }) {
       <button onClick={() => controls.simulateBackground(2 * MINUTE_MS)}>Leave for 2 minutes</button>
       <button onClick={() => controls.setAppState('inactive')}>App switcher</button>
       <button onClick={() => controls.setAppState('active')}>Foreground</button>
+
+      <h2>Backup test login</h2>
+      <ul>
+        <li>{TEST_LOGIN.email}</li>
+        <li>{TEST_LOGIN.password}</li>
+      </ul>
 
       <h2>Scheduled notifications</h2>
       <ul>

@@ -1,0 +1,3 @@
+import { startEmulators } from '@/dev/firebase/emulators';
+
+startEmulators('test');

@@ -1,0 +1,5 @@
+import { defineBackupStoreContract } from '@/tests/support/backupStoreContract';
+
+import { createProductionBackup } from './support';
+
+defineBackupStoreContract(createProductionBackup);
