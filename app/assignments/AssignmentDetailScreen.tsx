@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { RouteProps } from '@/app/navigation/screenTypes';
 import { AssignmentCard } from '@/components/assignments/AssignmentCard';
+import { AssignmentPeople } from '@/components/assignments/AssignmentPeople';
 import { ConflictWarning } from '@/components/assignments/ConflictWarning';
 import { DeleteButton } from '@/components/form';
 import { NotificationPermissionBanner } from '@/components/reminders/NotificationPermissionBanner';
@@ -56,12 +57,9 @@ export function AssignmentDetailScreen({ route }: RouteProps<'AssignmentDetail'>
           }
         >
           <AssignmentCard assignment={assignment} />
-          {!assignment.done && (
-            <>
-              <ConflictWarning candidate={assignment} />
-              <NotificationPermissionBanner />
-            </>
-          )}
+          {!assignment.done && <ConflictWarning candidate={assignment} />}
+          <AssignmentPeople assignment={assignment} />
+          {!assignment.done && <NotificationPermissionBanner />}
         </Screen>
       )}
     </RecordScreen>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { AppText, Avatar, Button, Card, Column, DetailList, Row } from '@/components/ui';
+import { AppText, Button, Card, Column, DetailList, IconBadge, Row } from '@/components/ui';
 import { t } from '@/constants/text';
 import { formatReminderOffset, type NamedAssignment } from '@/domain/assignments';
 import { formatAppointment, getDayOf } from '@/domain/dates';
@@ -14,7 +14,7 @@ export function AssignmentCard({ assignment }: { assignment: NamedAssignment }) 
   return (
     <Card>
       <Row>
-        <Avatar name={assignment.memberName} size={56} />
+        <IconBadge name="mic" size={56} />
         <Column gap="xs" isFlexible>
           <AppText variant="heading">{assignment.title}</AppText>
           <AssignmentStatusPill assignment={assignment} currentDateTime={currentDateTime} />
@@ -22,8 +22,6 @@ export function AssignmentCard({ assignment }: { assignment: NamedAssignment }) 
       </Row>
       <DetailList
         details={[
-          [t('assignments.fields.member'), assignment.memberName],
-          [t('assignments.fields.assistant'), assignment.assistantName],
           [t('assignments.fields.dueAt'), formatAppointment(assignment.dueAt, getDayOf(currentDateTime))],
           [t('assignments.fields.reminder'), formatReminderOffset(assignment.reminderMinutes)],
         ]}

@@ -16,8 +16,9 @@ function getReminderRoute(identifier: string): Route {
     case 'report':
       return ['MonthReport', { month: targetId }];
     case 'missingReports':
+      return ['ReportCollection', { month: targetId, status: 'missing' }];
     case 'summary':
-      return ['Tabs', { screen: 'congregation' }];
+      return ['CongregationSummary', { month: targetId }];
     default:
       return ['Reminders', undefined];
   }

@@ -50,8 +50,7 @@ export async function selectAssignments(
     query = query.where((expression) =>
       expression('memberId', 'in', personIds).or('assistantId', 'in', personIds),
     );
-  // The unary plus keeps SQLite off assignmentsByStatus, on which it would scan everyone's history.
-  if (done !== undefined) query = query.where(personIds ? sql`+done` : 'done', '=', toSqlBoolean(done));
+  if (done !== undefined) query = query.where('done', '=', toSqlBoolean(done));
   if (dueAt) query = query.where('dueAt', '=', dueAt);
   if (minDueAt) query = query.where('dueAt', '>=', minDueAt);
   const direction = done === false ? 'asc' : 'desc';
