@@ -21,6 +21,7 @@ export const yearReview = {
     videos_other: '{{count, number}} video showings',
   },
   chartTitle: '{{metric}} by month',
+  months: 'Month by month',
   month: 'Month',
   participated: 'Shared',
   streaks: 'Longest streaks',

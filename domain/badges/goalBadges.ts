@@ -29,7 +29,8 @@ function isWithdrawn(
   goalPeriod: MetGoalPeriod,
   { goals, monthlyTotals, currentDate }: ActivityHistory,
 ): boolean {
-  if (goalPeriod.endMonth < getMonthOf(currentDate)) return false;
+  const currentMonth = getMonthOf(currentDate);
+  if (currentMonth < goalPeriod.startMonth || currentMonth > goalPeriod.endMonth) return false;
   const goal = goals.find(
     ({ id, metric, period }) =>
       id === goalPeriod.goalId && metric === goalPeriod.metric && period === goalPeriod.period,

@@ -30,9 +30,10 @@ const REVIEW_CSS = `
   .legend { display: flex; justify-content: center; gap: 16px; }
   figure { display: inline-block; width: 16.6%; margin: 0 0 10px; font-size: 11px; text-align: center; vertical-align: top; }
   figure svg { width: 72px; height: 72px; }
-  figcaption strong { display: block; }
+  figcaption strong { display: block; padding: 0 6px; }
   td + td, th + th { text-align: right; }
-  table { margin-top: 20px; }`;
+  td { white-space: nowrap; }
+  table { font-size: 12px; }`;
 
 function buildSection(title: string, content: Html | Html[]): Html {
   return buildHtml`<section><h2>${title}</h2>${content}</section>`;
@@ -64,12 +65,12 @@ function buildMonthTable(review: YearReview): Html {
   const table = buildHtmlTable({
     header: [t('yearReview.month'), t('yearReview.participated'), ...fields.map(({ label }) => label)],
     rows: review.monthlyTotals.map((totals) => [
-      formatMonth(totals.month),
+      formatMonth(totals.month, 'monthShort'),
       t(totals.participated ? 'common.yes' : 'common.no'),
       ...fields.map(({ name, formatValue }) => formatValue(totals[name])),
     ]),
   });
-  return buildHtml`<section>${table}${review.totals.studies > 0 && buildHtml`<p>${t('yearReview.studiesNote')}</p>`}</section>`;
+  return buildHtml`${table}${review.totals.studies > 0 && buildHtml`<p>${t('yearReview.studiesNote')}</p>`}`;
 }
 
 /** `reporterName` is the user's own name, and may be empty. */
@@ -85,7 +86,7 @@ export function buildReviewHtml(review: YearReview, reporterName: string): Html 
     review.highlight && buildChartHtml(review, review.highlight),
     buildSection(t('yearReview.streaks'), buildFigures(streakFigures)),
     review.badges.length > 0 && buildSection(t('yearReview.badges'), review.badges.map(buildBadgeFigure)),
-    buildMonthTable(review),
+    buildSection(t('yearReview.months'), buildMonthTable(review)),
   ];
   return buildHtml`<style>${{ markup: REVIEW_CSS }}</style>${sections}`;
 }
