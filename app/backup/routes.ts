@@ -1,5 +1,11 @@
 import type { ScreenGetters } from '@/app/navigation/screenTypes';
 
-export type BackupRoutes = Record<never, never>;
+import { BackupScreen } from './BackupScreen';
 
-export const backupScreens: ScreenGetters<BackupRoutes> = {};
+export interface BackupRoutes {
+  Backup: undefined;
+}
+
+export const backupScreens: ScreenGetters<BackupRoutes> = {
+  Backup: () => BackupScreen,
+};

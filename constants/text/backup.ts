@@ -1,1 +1,4 @@
-export const backup = {} as const;
+export const backup = {
+  title: 'Backup',
+  settingsHint: 'Keep an encrypted copy, or restore one',
+} as const;
