@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { FigureText } from '@/components/goals/FigureText';
 import { HomeGoalProgress } from '@/components/goals/HomeGoalProgress';
 import { ParticipationButton } from '@/components/reports/ParticipationButton';
 import { AppText, Button, Column, HeroCard, Icon, Row, Tile } from '@/components/ui';
@@ -8,40 +9,42 @@ import { formatDuration, formatMonth, formatNumber } from '@/domain/dates';
 import type { MonthTotals } from '@/domain/reports';
 import { useIsModuleEnabled } from '@/hooks/settings';
 
+function MonthHours({ totals }: { totals: MonthTotals }) {
+  const duration = formatDuration(totals.fieldMinutes);
+  return (
+    <Column gap="none">
+      <AppText variant="label" color="onHeaderSecondary">
+        {formatMonth(totals.month)}
+      </AppText>
+      <Column gap="none" accessible role="group" aria-label={`${t('reports.lines.hours')}: ${duration}`}>
+        <FigureText text={duration} variant="display" color="onHeader" />
+      </Column>
+      {totals.creditMinutes > 0 && (
+        <AppText variant="caption" color="onHeaderSecondary">
+          {t('activity.credit', { duration: formatDuration(totals.creditMinutes) })}
+        </AppText>
+      )}
+      {totals.participated && (
+        <Row gap="xs">
+          <Icon name="checkmark-circle" size={16} color="gold" />
+          <AppText variant="caption" color="onHeaderSecondary" isFlexible>
+            {t('reports.participatedThisMonth')}
+          </AppText>
+        </Row>
+      )}
+    </Column>
+  );
+}
+
 export function MonthSummary({ totals }: { totals: MonthTotals }) {
   const navigation = useNavigation();
   const hasGoals = useIsModuleEnabled('goals');
-  const duration = formatDuration(totals.fieldMinutes);
+  const hours = <MonthHours totals={totals} />;
   const openReturnVisits = () => navigation.navigate('ReturnVisits');
   return (
     <>
       <HeroCard>
-        <Column gap="none">
-          <Row gap="xs">
-            <AppText variant="label" color="onHeaderSecondary" isFlexible>
-              {formatMonth(totals.month)}
-            </AppText>
-            {totals.participated && (
-              <>
-                <Icon name="checkmark-circle" size={16} color="gold" />
-                <AppText variant="small" color="gold">
-                  {t('reports.participatedThisMonth')}
-                </AppText>
-              </>
-            )}
-          </Row>
-          <Column gap="none" accessible role="group" aria-label={`${t('reports.lines.hours')}: ${duration}`}>
-            <AppText variant="display" color="onHeader">
-              {duration}
-            </AppText>
-          </Column>
-          {totals.creditMinutes > 0 && (
-            <AppText variant="caption" color="onHeaderSecondary">
-              {t('activity.credit', { duration: formatDuration(totals.creditMinutes) })}
-            </AppText>
-          )}
-        </Column>
-        {hasGoals && <HomeGoalProgress />}
+        {hasGoals ? <HomeGoalProgress>{hours}</HomeGoalProgress> : hours}
         <Row gap="sm">
           <Button
             variant="gold"

@@ -36,12 +36,14 @@ interface PlotProps {
   domain: { x: [number, number]; y: [number, number] };
 }
 
-interface ChartFrameProps extends ValueFormat {
+export interface ChartFrameProps extends ValueFormat {
   label: string;
   /** `value` is the headline figure of the column. */
   columns: { title: string; value: number | null }[];
   series: (ChartSeries & Pick<LegendItem, 'color' | 'shape'>)[];
   defaultIndex: number;
+  /** The value axis reaches at least this far. */
+  minAxisValue?: number;
   getAxisLabel(index: number, columnWidth: number): string | null;
   children(plotProps: PlotProps, layout: { columnWidth: number; selectedIndex: number }): ReactNode;
 }
@@ -55,6 +57,7 @@ export function ChartFrame({
   columns,
   series,
   defaultIndex,
+  minAxisValue = 0,
   getAxisLabel,
   formatValue = formatNumber,
   axisUnit = 1,
@@ -68,7 +71,9 @@ export function ChartFrame({
   const selectedIndex = titleIndex < 0 ? defaultIndex : titleIndex;
 
   const values = [...columns.map(({ value }) => value), ...series.flatMap((item) => item.values)];
-  const ticks = calculateAxisTicks(Math.max(...values.map((value) => value ?? 0)) / axisUnit).reverse();
+  const ticks = calculateAxisTicks(
+    Math.max(minAxisValue, ...values.map((value) => value ?? 0)) / axisUnit,
+  ).reverse();
   const tickSpacing = (HEIGHT - PADDING.top - PADDING.bottom) / (ticks.length - 1);
   const columnWidth = (width - PADDING.left - PADDING.right) / columns.length;
   const domain: PlotProps['domain'] = { x: [0, columns.length], y: [0, ticks[0] * axisUnit] };

@@ -1,1 +1,3 @@
+export * from './dayTotals';
 export * from './goals';
+export * from './schedule';

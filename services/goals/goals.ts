@@ -1,5 +1,5 @@
 import { t } from '@/constants/text';
-import { deleteGoalRow, selectGoals, upsertGoal } from '@/db/goals';
+import { deleteGoalRow, goalSettings, selectGoals, upsertGoal } from '@/db/goals';
 import { selectMonthTotals } from '@/db/reports';
 import type { Database } from '@/db/schema';
 import { addMonths, getMonthOf, type Month } from '@/domain/dates';
@@ -55,4 +55,8 @@ export function endGoal(context: ServiceContext, goalId: string): Promise<void> 
 
 export function deleteGoal(context: ServiceContext, goalId: string): Promise<void> {
   return commitChange(context, ['goals'], (transaction) => deleteGoalRow(transaction, goalId));
+}
+
+export function setHomeGoal(context: ServiceContext, homeGoalId: string): Promise<void> {
+  return commitChange(context, ['goals'], (transaction) => goalSettings.update(transaction, { homeGoalId }));
 }

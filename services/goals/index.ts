@@ -1,1 +1,3 @@
 export * from './goals';
+export * from './progress';
+export * from './schedule';

@@ -1,4 +1,4 @@
-import { checkBoolean, checkMonth } from './checks';
+import { checkBoolean, checkDay, checkMonth } from './checks';
 
 export const GOALS_SQL = `
 CREATE TABLE goals (
@@ -18,4 +18,11 @@ CREATE TABLE previousGoalTargets (
   endMonth TEXT NOT NULL ${checkMonth('endMonth')},
   target INTEGER NOT NULL CHECK (target > 0),
   PRIMARY KEY (goalId, endMonth)
-) STRICT, WITHOUT ROWID;`;
+) STRICT, WITHOUT ROWID;
+
+CREATE TABLE awayPeriods (
+  id TEXT PRIMARY KEY,
+  startDate TEXT NOT NULL ${checkDay('startDate')},
+  endDate TEXT NOT NULL ${checkDay('endDate')},
+  CHECK (startDate <= endDate)
+) STRICT;`;

@@ -1,0 +1,100 @@
+import { G } from 'react-native-svg';
+import { VictoryArea, VictoryLine, VictoryScatter } from 'victory-native';
+
+import { ChartFrame, type ChartFrameProps, type ChartSeries, type ValueFormat } from './ChartFrame';
+import { DASH_PATTERNS } from './ChartLegend';
+import { useChartColors } from './useChartColors';
+
+const ORIGIN = { x: 0, y: 0 };
+
+/** Each series holds its running total at the end of each column. */
+interface CumulativeChartProps extends ValueFormat, Pick<ChartFrameProps, 'label' | 'getAxisLabel'> {
+  columnTitles: string[];
+  actual: ChartSeries;
+  /** The last column of `actual`, and where in it the line ends, in columns. */
+  lastIndex: number;
+  lastPosition: number;
+  /** A straight line from 0 to `endValue`. */
+  pace: (ChartSeries & { endValue: number }) | null;
+  forecast: ChartSeries | null;
+}
+
+export function CumulativeChart({
+  columnTitles,
+  actual,
+  lastIndex,
+  lastPosition,
+  pace,
+  forecast,
+  ...frameProps
+}: CumulativeChartProps) {
+  const colors = useChartColors();
+  const [color] = colors.series;
+  const actualPoints = actual.values
+    .slice(0, lastIndex + 1)
+    .map((y, index) => ({ x: Math.min(index + 1, lastPosition), y }));
+  const forecastPoints = (forecast?.values ?? []).map((y, index) => ({ x: index + 1, y }));
+  const forecastValues = forecastPoints.map(({ y }, index) => (index > lastIndex ? y : null));
+
+  return (
+    <ChartFrame
+      {...frameProps}
+      columns={columnTitles.map((title, index) => ({
+        title,
+        value: actual.values[index] ?? forecastValues[index] ?? null,
+      }))}
+      series={[
+        { ...actual, color, shape: 'solid' },
+        ...(pace ? [{ ...pace, color: colors.target, shape: 'dashed' as const }] : []),
+        ...(forecast ? [{ ...forecast, values: forecastValues, color, shape: 'dotted' as const }] : []),
+      ]}
+      minAxisValue={Math.max(pace?.endValue ?? 0, forecast?.values.at(-1) ?? 0)}
+      defaultIndex={lastIndex}
+    >
+      {(plotProps, { selectedIndex }) => {
+        const markProps = { ...plotProps, groupComponent: <G /> };
+        const selectedPoint = actualPoints.at(selectedIndex) ?? forecastPoints.at(selectedIndex);
+        const lineStyle = {
+          stroke: color,
+          strokeWidth: 2.5,
+          strokeLinecap: 'round',
+          strokeLinejoin: 'round',
+        };
+        return (
+          <>
+            <VictoryArea
+              {...markProps}
+              data={[ORIGIN, ...actualPoints]}
+              style={{ data: { fill: color, fillOpacity: 0.14 } }}
+            />
+            {pace && (
+              <VictoryLine
+                {...markProps}
+                data={[ORIGIN, { x: columnTitles.length, y: pace.endValue }]}
+                style={{
+                  data: { stroke: colors.target, strokeWidth: 1.5, strokeDasharray: DASH_PATTERNS.dashed },
+                }}
+              />
+            )}
+            {forecast && (
+              <VictoryLine
+                {...markProps}
+                data={[actualPoints[lastIndex], ...forecastPoints.slice(lastIndex)]}
+                style={{ data: { ...lineStyle, strokeDasharray: DASH_PATTERNS.dotted } }}
+              />
+            )}
+            <VictoryLine {...markProps} data={[ORIGIN, ...actualPoints]} style={{ data: lineStyle }} />
+            {selectedPoint && (
+              <VictoryScatter
+                {...markProps}
+                data={[selectedPoint]}
+                size={5}
+                style={{ data: { fill: color, stroke: colors.surface, strokeWidth: 2 } }}
+              />
+            )}
+          </>
+        );
+      }}
+    </ChartFrame>
+  );
+}

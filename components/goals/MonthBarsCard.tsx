@@ -1,0 +1,45 @@
+import { MonthBarChart } from '@/components/charts/MonthBarChart';
+import { PeriodStepper } from '@/components/ui';
+import { t } from '@/constants/text';
+import { buildMonthBars, type GoalMetric, type GoalOverview } from '@/domain/goals';
+import { useYearComparison, useYearStartMonth } from '@/hooks/goals';
+
+import { ChartCard } from './ChartCard';
+import { getValueFormat } from './metricOptions';
+import { usePeriodSelection } from './usePeriodSelection';
+
+/** Returns undefined for a series with nothing to draw, which keeps it out of the legend. */
+function createOptionalSeries(label: string, values: (number | null)[]) {
+  return values.some(Boolean) ? { label, values } : undefined;
+}
+
+export function MonthBarsCard({ metric, overview }: { metric: GoalMetric; overview: GoalOverview }) {
+  const selection = usePeriodSelection('year', useYearStartMonth());
+  const query = useYearComparison(selection.value);
+  const metricName = t(`goals.metrics.${metric}`);
+  const title = t('goals.charts.bars', { metric: metricName });
+  const currentMonth = overview.currentTotals.month;
+  return (
+    <ChartCard title={title} controls={<PeriodStepper period="year" {...selection} />} query={query}>
+      {(monthlyTotals) => {
+        const bars = buildMonthBars({ metric, monthlyTotals, goals: overview.goals, currentMonth });
+        const main = {
+          label: metric === 'hours' ? t('activity.kinds.field') : metricName,
+          values: bars.values,
+        };
+        const credit = createOptionalSeries(t('activity.kinds.credit'), bars.creditValues);
+        return (
+          <MonthBarChart
+            {...getValueFormat(metric)}
+            label={title}
+            months={bars.months}
+            series={credit ? [main, credit] : [main]}
+            comparison={createOptionalSeries(t('goals.charts.yearBefore'), bars.previousValues)}
+            target={createOptionalSeries(t('goals.charts.target'), bars.targetValues)}
+            defaultMonth={currentMonth}
+          />
+        );
+      }}
+    </ChartCard>
+  );
+}

@@ -1,0 +1,218 @@
+import {
+  addDays,
+  countDaysInMonth,
+  type Day,
+  getFirstDay,
+  getLastDay,
+  type Month,
+  toDayIndex,
+} from '@/domain/dates';
+import type { MonthTotals } from '@/domain/reports';
+
+import { type ForecastContext, projectValues } from './forecast';
+import {
+  getMetricValue,
+  getPeriodStartMonth,
+  getTargetValue,
+  type Goal,
+  type GoalMetric,
+  type PeriodUnit,
+} from './goal';
+import { countElapsedMonths } from './progress';
+
+export interface DayTotals {
+  date: Day;
+  fieldMinutes: number;
+  creditMinutes: number;
+  placements: number;
+  returnVisits: number;
+  /** The studies visited on this day. */
+  studies: number;
+  /** The studies whose first visit of the month is on this day. */
+  firstVisitStudies: number;
+  /** True for any entry or visit, "not at home" included. */
+  hasActivity: boolean;
+}
+
+export interface PeriodActivity {
+  /** One month or twelve. */
+  monthlyTotals: MonthTotals[];
+  /** Every day of a month. Empty for a year. */
+  days: DayTotals[];
+}
+
+type DayCounts = Pick<DayTotals, 'date' | 'fieldMinutes' | 'creditMinutes' | 'placements' | 'returnVisits'>;
+
+const EMPTY_DAY = { fieldMinutes: 0, creditMinutes: 0, placements: 0, returnVisits: 0 };
+
+/** Returns every day of `month`. `studyVisits` has one item per person and day, in order of date. */
+export function buildDayTotals(
+  month: Month,
+  counts: DayCounts[],
+  studyVisits: { date: Day; returnVisitId: string }[],
+): DayTotals[] {
+  const countsByDate = new Map(counts.map((dayCounts) => [dayCounts.date, dayCounts]));
+  const daysByDate = new Map<Day, DayTotals>();
+  for (let dayNumber = 1, dayCount = countDaysInMonth(month); dayNumber <= dayCount; dayNumber++) {
+    const date = `${month}-${String(dayNumber).padStart(2, '0')}`;
+    const hasActivity = countsByDate.has(date);
+    daysByDate.set(date, {
+      date,
+      studies: 0,
+      firstVisitStudies: 0,
+      hasActivity,
+      ...(countsByDate.get(date) ?? EMPTY_DAY),
+    });
+  }
+  const countedIds = new Set<string>();
+  for (const { date, returnVisitId } of studyVisits) {
+    const day = daysByDate.get(date)!;
+    day.studies += 1;
+    if (!countedIds.has(returnVisitId)) day.firstVisitStudies += 1;
+    countedIds.add(returnVisitId);
+  }
+  return [...daysByDate.values()];
+}
+
+/** Like `getMetricValue`, but with all credit time. The bars and the calendar show this. */
+export function getUncappedValue(totals: MonthTotals | DayTotals, metric: GoalMetric): number {
+  if (metric === 'hours') return totals.fieldMinutes + totals.creditMinutes;
+  return metric === 'return_visits' ? totals.returnVisits : totals[metric];
+}
+
+/** Returns the part of a month's value that belongs to no day: typed totals, and visits of erased people. */
+export function calculateUndatedValue({ monthlyTotals, days }: PeriodActivity, metric: GoalMetric): number {
+  return days.reduce(
+    (value, day) => value - (metric === 'studies' ? day.firstVisitStudies : getUncappedValue(day, metric)),
+    getUncappedValue(monthlyTotals[0], metric),
+  );
+}
+
+/** Returns the period that contains `month`, of the newest goal that has one. */
+function findGoalPeriod(goals: Goal[], metric: GoalMetric, period: PeriodUnit, month: Month) {
+  const goal = goals.findLast(
+    (other) =>
+      other.metric === metric &&
+      other.period === period &&
+      other.startMonth <= month &&
+      month <= (other.endMonth ?? month),
+  );
+  if (!goal) return null;
+  const startMonth = getPeriodStartMonth(goal, month);
+  return { startMonth, targetValue: getTargetValue(goal, startMonth) };
+}
+
+/** A month without a monthly goal takes a twelfth of a yearly one. */
+function getMonthTargetValue(goals: Goal[], metric: GoalMetric, month: Month): number | null {
+  const monthPeriod = findGoalPeriod(goals, metric, 'month', month);
+  if (monthPeriod) return monthPeriod.targetValue;
+  const yearPeriod = findGoalPeriod(goals, metric, 'year', month);
+  return yearPeriod && yearPeriod.targetValue / 12;
+}
+
+/** `monthlyTotals` is the year before and the year to show: 24 months. Future months have null values. */
+export function buildMonthBars({
+  metric,
+  monthlyTotals,
+  goals,
+  currentMonth,
+}: {
+  metric: GoalMetric;
+  monthlyTotals: MonthTotals[];
+  goals: Goal[];
+  currentMonth: Month;
+}) {
+  const yearTotals = monthlyTotals.slice(12);
+  const mapElapsedMonths = (getValue: (totals: MonthTotals) => number) =>
+    yearTotals.map((totals) => (totals.month > currentMonth ? null : getValue(totals)));
+  const getCredit = (totals: MonthTotals) => (metric === 'hours' ? totals.creditMinutes : 0);
+  return {
+    months: yearTotals.map(({ month }) => month),
+    values: mapElapsedMonths((totals) => getUncappedValue(totals, metric) - getCredit(totals)),
+    creditValues: mapElapsedMonths(getCredit),
+    previousValues: monthlyTotals.slice(0, 12).map((totals) => getUncappedValue(totals, metric)),
+    targetValues: yearTotals.map(({ month }) => getMonthTargetValue(goals, metric, month)),
+  };
+}
+
+/**
+ * Returns the month's value at the end of each day. It subtracts backwards from the month's totals,
+ * so totals that belong to no day count from the first, and the credit cap applies on every day.
+ */
+function accumulateDays(monthTotals: MonthTotals, days: DayTotals[], metric: GoalMetric): number[] {
+  const totals = { ...monthTotals };
+  const values: number[] = [];
+  for (const day of [...days].reverse()) {
+    values.unshift(getMetricValue(totals, metric));
+    totals.fieldMinutes -= day.fieldMinutes;
+    totals.creditMinutes -= day.creditMinutes;
+    totals.placements -= day.placements;
+    totals.returnVisits -= day.returnVisits;
+    totals.studies -= day.firstVisitStudies;
+  }
+  return values;
+}
+
+function accumulateMonths(monthlyTotals: MonthTotals[], metric: GoalMetric): number[] {
+  let total = 0;
+  return monthlyTotals.map((totals) => (total += getMetricValue(totals, metric)));
+}
+
+/** A column is a day of a month, or a month of a year. Its values are those at its end. */
+export function buildCumulativeSeries({
+  metric,
+  activity: { monthlyTotals, days },
+  goals,
+  context,
+}: {
+  metric: GoalMetric;
+  activity: PeriodActivity;
+  goals: Goal[];
+  context: ForecastContext;
+}) {
+  const { currentDate } = context;
+  const period: PeriodUnit = monthlyTotals.length === 1 ? 'month' : 'year';
+  const isMonth = period === 'month';
+  const startMonth = monthlyTotals[0].month;
+  const endMonth = monthlyTotals.at(-1)!.month;
+  const endDates = isMonth
+    ? days.map(({ date }) => date)
+    : monthlyTotals.map(({ month }) => getLastDay(month));
+  const totals = isMonth
+    ? accumulateDays(monthlyTotals[0], days, metric)
+    : accumulateMonths(monthlyTotals, metric);
+  const currentIndex = endDates.findIndex((endDate) => endDate >= currentDate);
+  const isRunning = currentIndex >= 0;
+  const lastIndex = isRunning ? currentIndex : endDates.length - 1;
+  const projection = isRunning
+    ? projectValues({ metric, startMonth, endMonth, actualValue: totals[lastIndex] }, context)
+    : null;
+  const goalPeriod = findGoalPeriod(goals, metric, period, startMonth);
+  const targetValue = goalPeriod?.startMonth === startMonth ? goalPeriod.targetValue : null;
+  const getElapsedRatio = (day: Day) => countElapsedMonths(startMonth, day) / monthlyTotals.length;
+
+  return {
+    period,
+    endDates,
+    isRunning,
+    lastIndex,
+    /** Where the actual line ends, in columns. */
+    lastPosition: Math.min(1, getElapsedRatio(addDays(currentDate, 1))) * endDates.length,
+    targetValue,
+    actualValues: totals.map((total, index) => (index > lastIndex ? null : total)),
+    // The current column has the goal's `expectedValue`, so that the chart agrees with the pace in words.
+    paceValues:
+      targetValue === null
+        ? null
+        : endDates.map(
+            (_, index) =>
+              targetValue *
+              (index === currentIndex ? getElapsedRatio(currentDate) : (index + 1) / endDates.length),
+          ),
+    forecastValues:
+      projection &&
+      endDates.map((endDate) =>
+        endDate < currentDate ? null : projection.values[toDayIndex(endDate) - toDayIndex(currentDate)],
+      ),
+  };
+}
