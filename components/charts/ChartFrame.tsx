@@ -71,12 +71,13 @@ export function ChartFrame({
   const selectedIndex = titleIndex < 0 ? defaultIndex : titleIndex;
 
   const values = [...columns.map(({ value }) => value), ...series.flatMap((item) => item.values)];
-  const ticks = calculateAxisTicks(
-    Math.max(minAxisValue, ...values.map((value) => value ?? 0)) / axisUnit,
-  ).reverse();
-  const tickSpacing = (HEIGHT - PADDING.top - PADDING.bottom) / (ticks.length - 1);
+  const maxValue = Math.max(minAxisValue, ...values.map((value) => value ?? 0));
+  const ticks = calculateAxisTicks(maxValue / axisUnit).reverse();
+  const topValue = Math.max(maxValue, ticks[0] * axisUnit);
+  const getTickOffset = (tick: number) =>
+    (HEIGHT - PADDING.top - PADDING.bottom) * (1 - (tick * axisUnit) / topValue);
   const columnWidth = (width - PADDING.left - PADDING.right) / columns.length;
-  const domain: PlotProps['domain'] = { x: [0, columns.length], y: [0, ticks[0] * axisUnit] };
+  const domain: PlotProps['domain'] = { x: [0, columns.length], y: [0, topValue] };
   const getValueText = (value: number | null) => (value === null ? null : formatValue(value));
   const getLegendItems = (index: number) =>
     series.map((item) => ({ ...item, valueText: getValueText(item.values[index]) }));
@@ -95,7 +96,7 @@ export function ChartFrame({
         <AppText variant="heading">{getValueText(columns[selectedIndex].value) ?? '–'}</AppText>
       </Row>
       <Row gap="none" align="flex-start">
-        <View aria-hidden style={styles.valueAxis}>
+        <View aria-hidden style={[styles.valueAxis, { paddingTop: getTickOffset(ticks[0]) }]}>
           {ticks.map((tick) => (
             <View key={tick} style={styles.tick}>
               <AppText variant="small" color="secondaryText" align="right">
@@ -116,8 +117,8 @@ export function ChartFrame({
                   rx={Math.min(6, columnWidth / 2)}
                   fill={colors.raisedSurface}
                 />
-                {ticks.map((tick, index) => {
-                  const y = PADDING.top + index * tickSpacing;
+                {ticks.map((tick) => {
+                  const y = PADDING.top + getTickOffset(tick);
                   const x2 = width - PADDING.right;
                   return <Line key={tick} x1={PADDING.left} x2={x2} y1={y} y2={y} stroke={colors.divider} />;
                 })}

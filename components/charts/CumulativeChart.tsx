@@ -34,7 +34,10 @@ export function CumulativeChart({
     .slice(0, lastIndex + 1)
     .map((y, index) => ({ x: Math.min(index + 1, lastPosition), y }));
   const forecastPoints = (forecast?.values ?? []).map((y, index) => ({ x: index + 1, y }));
-  const forecastValues = forecastPoints.map(({ y }, index) => (index > lastIndex ? y : null));
+  // The current column shows the forecast for the whole period.
+  const forecastValues = forecastPoints.map(({ y }, index) =>
+    index === lastIndex ? forecastPoints.at(-1)!.y : y,
+  );
 
   return (
     <ChartFrame
@@ -48,7 +51,7 @@ export function CumulativeChart({
         ...(pace ? [{ ...pace, color: colors.target, shape: 'dashed' as const }] : []),
         ...(forecast ? [{ ...forecast, values: forecastValues, color, shape: 'dotted' as const }] : []),
       ]}
-      minAxisValue={Math.max(pace?.endValue ?? 0, forecast?.values.at(-1) ?? 0)}
+      minAxisValue={pace?.endValue}
       defaultIndex={lastIndex}
     >
       {(plotProps, { selectedIndex }) => {
@@ -65,7 +68,7 @@ export function CumulativeChart({
             <VictoryArea
               {...markProps}
               data={[ORIGIN, ...actualPoints]}
-              style={{ data: { fill: color, fillOpacity: 0.14 } }}
+              style={{ data: { fill: color, fillOpacity: 0.14, stroke: 'none' } }}
             />
             {pace && (
               <VictoryLine

@@ -69,9 +69,7 @@ export function ProgressRing({
         <Circle
           {...getRingPoint(markerRatio)}
           r={2.4}
-          fill={colors.onHeader}
-          stroke={colors.onGold}
-          strokeWidth={1}
+          fill={markerRatio <= ratio ? colors.onGold : colors.onHeader}
         />
       )}
     </>

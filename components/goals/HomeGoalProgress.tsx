@@ -72,9 +72,7 @@ export function HomeGoalProgress({ children }: PropsWithChildren) {
               {summary ? formatPaceStatus(summary) : t('goals.home.invitation')}
             </AppText>
             <AppText variant="caption" color="onHeaderSecondary">
-              {summary
-                ? `${formatGoalTitle(summary.goal, summary.progress.periodStartMonth)}: ${formatPaceAdvice(summary)}`
-                : t('goals.home.invitationHint')}
+              {summary ? formatPaceAdvice(summary) : t('goals.home.invitationHint')}
             </AppText>
           </Column>
         )}

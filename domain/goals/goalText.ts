@@ -15,10 +15,13 @@ export function formatPeriod(period: PeriodUnit, startMonth: Month): string {
   return period === 'month' ? formatMonth(startMonth) : formatYear(startMonth);
 }
 
+function formatTarget(goal: GoalDefinition, periodStartMonth: Month): string {
+  return t(`goals.amounts.${goal.metric}`, { count: getPeriodTarget(goal, periodStartMonth) });
+}
+
 /** Returns "50 hours a month", with the target of the period that starts in `periodStartMonth`. */
 export function formatGoalTitle(goal: GoalDefinition, periodStartMonth: Month): string {
-  const amount = t(`goals.amounts.${goal.metric}`, { count: getPeriodTarget(goal, periodStartMonth) });
-  return t(`goals.titles.${goal.period}`, { amount });
+  return t(`goals.titles.${goal.period}`, { amount: formatTarget(goal, periodStartMonth) });
 }
 
 export function formatProgress(metric: GoalMetric, { actualValue, targetValue }: Values): string {
@@ -40,11 +43,12 @@ export function formatPaceStatus({ goal, pace }: GoalSummary): string {
 }
 
 /** Says in one sentence what would meet the goal. */
-export function formatPaceAdvice({ goal, pace }: GoalSummary): string {
-  if (pace.status === 'met') return t('goals.pace.advice.met');
+export function formatPaceAdvice({ goal, progress, pace }: GoalSummary): string {
+  const target = formatTarget(goal, progress.periodStartMonth);
+  if (pace.status === 'met') return t('goals.pace.advice.met', { target });
   if (!pace.isReachable) return t('goals.pace.advice.unreachable');
   const formatAdvice = (key: 'week' | 'month' | 'total', value: number) =>
-    t(`goals.pace.advice.${key}`, { amount: formatMetricValue(goal.metric, value) });
+    t(`goals.pace.advice.${key}`, { target, amount: formatMetricValue(goal.metric, value) });
   const { requiredPerWeek, requiredPerMonth, remainingValue } = pace;
   if (requiredPerWeek && requiredPerWeek < remainingValue) return formatAdvice('week', requiredPerWeek);
   if (requiredPerMonth && requiredPerMonth < remainingValue) return formatAdvice('month', requiredPerMonth);

@@ -1,0 +1,35 @@
+import { fireEvent, render, screen, userEvent, within } from '@testing-library/react-native';
+
+import { App } from '@/app/App';
+import { saveEntry } from '@/services/activity';
+import { saveGoal, saveWeeklyPlan } from '@/services/goals';
+import { completeOnboarding } from '@/services/settings';
+import { openStorage } from '@/services/storage';
+import { createTestPlatform } from '@/tests/support/testContext';
+
+/** Gives the chart a width, as the native layout pass would, and returns its path data. */
+async function layOutChart(label) {
+  const chart = await screen.findByLabelText(label);
+  fireEvent(within(chart).getAllByRole('button')[0], 'layout', { nativeEvent: { layout: { width: 270 } } });
+  return chart.findAllByType('RNSVGPath').map((path) => path.props.d);
+}
+
+test('the Goals tab draws its charts with native SVG views', async () => {
+  const { platform } = createTestPlatform();
+  const context = await openStorage(platform);
+  await completeOnboarding(context, { mode: 'simple', modules: ['goals'], role: 'regular_pioneer' });
+  await saveGoal(context, { metric: 'hours', period: 'month', target: 10, startMonth: '2027-01' });
+  await saveWeeklyPlan(context, { plannedMinutes: [0, 0, 0, 0, 0, 120, 0] });
+  await saveEntry(context, { date: '2027-01-12', minutes: 300 });
+  await context.database.destroy();
+
+  render(<App platform={platform} />);
+  expect(await screen.findByText('50%')).toBeOnTheScreen();
+  const barPaths = await layOutChart('Hours by month');
+  const linePaths = await layOutChart('Hours: running total');
+  expect([barPaths.length, linePaths.length]).toEqual([2, 5]);
+  expect([...barPaths, ...linePaths].join()).not.toMatch(/NaN|Infinity|undefined/);
+
+  await userEvent.press(screen.getByLabelText(/^December 2026/));
+  expect(screen.getByText('December 2026', { includeHiddenElements: true })).toBeOnTheScreen();
+});
