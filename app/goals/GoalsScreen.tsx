@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { BadgeSection } from '@/components/badges/BadgeSection';
 import { ChartSection } from '@/components/goals/ChartSection';
 import { EndedGoals } from '@/components/goals/EndedGoals';
 import { GoalPresetList } from '@/components/goals/GoalPresetList';
@@ -36,8 +37,16 @@ function GoalsContent({ overview }: { overview: GoalOverview }) {
       )}
       {isPlanningHours && <WeekSection overview={overview} />}
       <ChartSection overview={overview} />
+      <BadgeSection />
       <SectionTitle title={t('goals.year.title')} />
       <ListCard>
+        <ListRow
+          icon="sparkles"
+          tone="warning"
+          title={t('goals.year.review')}
+          subtitle={t('goals.year.reviewHint')}
+          onPress={() => navigation.navigate('YearReview')}
+        />
         <ListRow
           icon="create"
           title={t('goals.earlierMonths.title')}

@@ -3,13 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { CalendarChart } from '@/components/charts/CalendarChart';
 import { AppText, MonthPicker, Row } from '@/components/ui';
 import { t } from '@/constants/text';
-import { type Day, formatNumber, getMonthOf } from '@/domain/dates';
+import { formatNumber, getMonthOf } from '@/domain/dates';
 import {
   calculateUndatedValue,
   type DayTotals,
   formatMetricValue,
   getUncappedValue,
   type GoalMetric,
+  type GoalOverview,
 } from '@/domain/goals';
 import { usePeriodActivity } from '@/hooks/goals';
 import { joinDetails } from '@/utils/text';
@@ -32,10 +33,11 @@ function toCalendarDay(day: DayTotals, metric: GoalMetric) {
   };
 }
 
-export function CalendarCard({ metric, currentDate }: { metric: GoalMetric; currentDate: Day }) {
+export function CalendarCard({ metric, overview }: { metric: GoalMetric; overview: GoalOverview }) {
+  const { currentDate } = overview;
   const navigation = useNavigation();
   const selection = usePeriodSelection('month', getMonthOf(currentDate));
-  const query = usePeriodActivity('month', selection.value);
+  const query = usePeriodActivity(overview, selection.value, 1);
   const title = t('goals.charts.calendar', { metric: t(`goals.metrics.${metric}`) });
   return (
     <ChartCard title={title} controls={<MonthPicker {...selection} />} query={query}>

@@ -47,7 +47,7 @@ export function ChartSection({ overview }: { overview: GoalOverview }) {
           />
         }
       />
-      <CalendarCard metric={metric} currentDate={overview.currentDate} />
+      <CalendarCard metric={metric} overview={overview} />
     </>
   );
 }

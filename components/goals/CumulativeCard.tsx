@@ -10,6 +10,7 @@ import {
   type Goal,
   type GoalMetric,
   type GoalOverview,
+  PERIOD_MONTH_COUNTS,
   type PeriodUnit,
 } from '@/domain/goals';
 import { usePeriodActivity } from '@/hooks/goals';
@@ -42,7 +43,7 @@ export function CumulativeCard({
   controls,
 }: CumulativeCardProps) {
   const selection = usePeriodSelection(period, latestStartMonth);
-  const query = usePeriodActivity(period, selection.value);
+  const query = usePeriodActivity(overview, selection.value, PERIOD_MONTH_COUNTS[period]);
   const title = t('goals.charts.cumulative', { metric: t(`goals.metrics.${metric}`) });
   return (
     <ChartCard

@@ -10,6 +10,7 @@ import {
   formatMetricValue,
   formatPaceAdvice,
   formatPaceStatus,
+  formatPercentage,
   formatPeriod,
   type GoalSummary,
 } from '@/domain/goals';
@@ -79,7 +80,13 @@ export function GoalHero({ summary, action }: { summary: GoalSummary; action?: R
         {action}
       </Row>
       <Row gap="lg">
-        <GoalRing size={120} progress={progress} variant="title" />
+        <Column
+          accessible
+          role="group"
+          aria-label={`${t('goals.progressLabel')}: ${formatPercentage(progress)}`}
+        >
+          <GoalRing size={120} progress={progress} variant="title" />
+        </Column>
         <Column gap="sm" isFlexible>
           <Column gap="none" accessible>
             <FigureText
@@ -91,7 +98,13 @@ export function GoalHero({ summary, action }: { summary: GoalSummary; action?: R
               {t('goals.ofTarget', { target: formatMetricValue(goal.metric, progress.targetValue) })}
             </AppText>
           </Column>
-          <Row gap="xs" align="flex-start">
+          <Row
+            gap="xs"
+            align="flex-start"
+            accessible
+            role="group"
+            aria-label={`${t('goals.pace.label')}: ${formatPaceStatus(summary)}`}
+          >
             <Icon name={PACE_ICONS[pace.status]} size={18} color="gold" />
             <AppText variant="label" color="gold" isFlexible>
               {formatPaceStatus(summary)}

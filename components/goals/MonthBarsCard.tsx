@@ -1,8 +1,9 @@
 import { MonthBarChart } from '@/components/charts/MonthBarChart';
 import { PeriodStepper } from '@/components/ui';
 import { t } from '@/constants/text';
+import { addMonths } from '@/domain/dates';
 import { buildMonthBars, type GoalMetric, type GoalOverview } from '@/domain/goals';
-import { useYearComparison, useYearStartMonth } from '@/hooks/goals';
+import { usePeriodActivity, useYearStartMonth } from '@/hooks/goals';
 
 import { ChartCard } from './ChartCard';
 import { getValueFormat } from './metricOptions';
@@ -15,13 +16,13 @@ function createOptionalSeries(label: string, values: (number | null)[]) {
 
 export function MonthBarsCard({ metric, overview }: { metric: GoalMetric; overview: GoalOverview }) {
   const selection = usePeriodSelection('year', useYearStartMonth());
-  const query = useYearComparison(selection.value);
+  const query = usePeriodActivity(overview, addMonths(selection.value, -12), 24);
   const metricName = t(`goals.metrics.${metric}`);
   const title = t('goals.charts.bars', { metric: metricName });
   const currentMonth = overview.currentTotals.month;
   return (
     <ChartCard title={title} controls={<PeriodStepper period="year" {...selection} />} query={query}>
-      {(monthlyTotals) => {
+      {({ monthlyTotals }) => {
         const bars = buildMonthBars({ metric, monthlyTotals, goals: overview.goals, currentMonth });
         const main = {
           label: metric === 'hours' ? t('activity.kinds.field') : metricName,

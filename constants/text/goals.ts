@@ -13,6 +13,7 @@ export const goals = {
   titles: { month: '{{amount}} a month', year: '{{amount}} a year' },
   periods: { month: 'Month', year: 'Year' },
   progress: '{{value}} of {{target}}',
+  progressLabel: 'Progress',
   ofTarget: 'of {{target}}',
   percentage: '{{n, number}}%',
   add: 'Add a goal',
@@ -57,6 +58,7 @@ export const goals = {
     sheetTitle: 'Goal on Home',
   },
   pace: {
+    label: 'Pace',
     statuses: {
       upcoming: 'Starts in {{month}}',
       met: 'Goal reached',

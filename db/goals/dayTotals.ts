@@ -1,7 +1,5 @@
 import { prepareQuery } from '@/db/queries';
-import type { Database } from '@/db/schema';
-import { type Day, getFirstDay, getLastDay, type Month } from '@/domain/dates';
-import { buildDayTotals, type DayTotals } from '@/domain/goals';
+import type { Day } from '@/domain/dates';
 
 interface DayRange {
   startDate: Day;
@@ -17,7 +15,8 @@ export const selectDayCounts = prepareQuery<DayRange>()((builder, bind) =>
     .where('date', '<=', bind('endDate')),
 );
 
-const selectStudyVisits = prepareQuery<DayRange>()((builder, bind) =>
+/** Returns one row per study and day, in order of date. */
+export const selectStudyVisits = prepareQuery<DayRange>()((builder, bind) =>
   builder
     .selectFrom('visits')
     .select(['date', 'returnVisitId'])
@@ -28,12 +27,3 @@ const selectStudyVisits = prepareQuery<DayRange>()((builder, bind) =>
     .where('outcome', '=', 'visited')
     .orderBy('date'),
 );
-
-export async function selectDayTotals(database: Database, month: Month): Promise<DayTotals[]> {
-  const range = { startDate: getFirstDay(month), endDate: getLastDay(month) };
-  return buildDayTotals(
-    month,
-    await selectDayCounts(database, range),
-    await selectStudyVisits(database, range),
-  );
-}

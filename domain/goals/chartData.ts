@@ -35,9 +35,8 @@ export interface DayTotals {
 }
 
 export interface PeriodActivity {
-  /** One month or twelve. */
   monthlyTotals: MonthTotals[];
-  /** Every day of a month. Empty for a year. */
+  /** Every day of a single month. Empty for a longer period. */
   days: DayTotals[];
 }
 

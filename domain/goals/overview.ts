@@ -1,6 +1,7 @@
-import { addDays, type Day, getMonthOf, getWeekday, type Month } from '@/domain/dates';
-import type { MonthTotals } from '@/domain/reports';
+import { addDays, addMonths, type Day, getMonthOf, getWeekday, listMonths, type Month } from '@/domain/dates';
+import { buildMonthTotals, type MonthTotals } from '@/domain/reports';
 
+import type { DayTotals, PeriodActivity } from './chartData';
 import { calculateForecast, type Forecast, type ForecastContext } from './forecast';
 import { getGoalStatus, getPeriodEndMonth, getValuesByMonth, type Goal } from './goal';
 import { calculatePace, type Pace } from './pace';
@@ -11,10 +12,12 @@ import { listScheduledDays } from './schedule';
 export interface GoalOverview extends ForecastContext {
   goals: Goal[];
   homeGoalId: string | null;
-  /** The twelve months that end with the current one. */
+  /** The 24 months that end with the current one, which cover the current year and the year before. */
   monthlyTotals: MonthTotals[];
-  /** Field and credit time on each day of the current week that has any. */
-  weekMinutesByDay: Record<Day, number>;
+  /** Every day of the current month. */
+  days: DayTotals[];
+  /** Field and credit time on each day of the current month and week that has any. */
+  minutesByDay: Record<Day, number>;
 }
 
 export interface GoalSummary {
@@ -69,15 +72,29 @@ export function areEarlierMonthsEmpty({ monthlyTotals }: GoalOverview, startMont
   );
 }
 
+/** Returns the activity of `monthCount` months from `startMonth`, or undefined if `overview` does not contain it. */
+export function findPeriodActivity(
+  { monthlyTotals, currentTotals, days }: GoalOverview,
+  startMonth: Month,
+  monthCount: number,
+): PeriodActivity | undefined {
+  if (monthCount === 1)
+    return startMonth === currentTotals.month ? { monthlyTotals: [currentTotals], days } : undefined;
+  if (startMonth < monthlyTotals[0].month) return undefined;
+  const months = listMonths(startMonth, addMonths(startMonth, monthCount - 1));
+  const roles = monthlyTotals.map(({ month, role }) => ({ month, value: role }));
+  return { monthlyTotals: buildMonthTotals(months, monthlyTotals, roles), days: [] };
+}
+
 export function getWeekStartDate(day: Day): Day {
   return addDays(day, 1 - getWeekday(day));
 }
 
 /** Returns Monday to Sunday of the current week. */
-export function listWeekDays({ currentDate, schedule, weekMinutesByDay }: GoalOverview) {
+export function listWeekDays({ currentDate, schedule, minutesByDay }: GoalOverview) {
   const startDate = getWeekStartDate(currentDate);
   return listScheduledDays(schedule, startDate, addDays(startDate, 6)).map((scheduledDay, offset) => {
     const date = addDays(startDate, offset);
-    return { ...scheduledDay, date, loggedMinutes: weekMinutesByDay[date] ?? 0 };
+    return { ...scheduledDay, date, loggedMinutes: minutesByDay[date] ?? 0 };
   });
 }

@@ -1,6 +1,6 @@
 import { addMonths, getMonthOf, getYearStartMonth, type Month } from '@/domain/dates';
-import type { PeriodUnit } from '@/domain/goals';
-import { useServiceMutation, useServiceQuery, useToday } from '@/hooks/core';
+import { findPeriodActivity, type GoalOverview, type PeriodActivity } from '@/domain/goals';
+import { type QueryState, useServiceMutation, useServiceQuery, useToday } from '@/hooks/core';
 import { useSettings } from '@/hooks/settings';
 import { type DataTopic, TOTALS_TOPICS } from '@/services/context';
 import {
@@ -16,7 +16,6 @@ import {
   saveWeeklyPlan,
   setHomeGoal,
 } from '@/services/goals';
-import { listMonthTotals } from '@/services/reports';
 
 const PROGRESS_TOPICS: readonly DataTopic[] = [...TOTALS_TOPICS, 'goals'];
 
@@ -36,21 +35,25 @@ export function useGoalHistory(goalId: string) {
   });
 }
 
-export function usePeriodActivity(period: PeriodUnit, startMonth: Month) {
-  return useServiceQuery({
-    queryKey: ['periodActivity', period, startMonth],
+/** Reads only a period that `overview` does not contain, so the charts of the current period render with it. */
+export function usePeriodActivity(
+  overview: GoalOverview,
+  startMonth: Month,
+  monthCount: number,
+): QueryState<PeriodActivity> {
+  const overviewActivity = findPeriodActivity(overview, startMonth, monthCount);
+  const { data, isError, refetch } = useServiceQuery({
+    queryKey: ['periodActivity', overviewActivity ? null : { startMonth, monthCount }],
     topics: TOTALS_TOPICS,
-    read: (context) => getPeriodActivity(context, period, startMonth),
+    read: async (context) => (overviewActivity ? null : getPeriodActivity(context, startMonth, monthCount)),
   });
-}
-
-/** Reads the year from `startMonth` and the year before it. */
-export function useYearComparison(startMonth: Month) {
-  return useServiceQuery({
-    queryKey: ['yearComparison', startMonth],
-    topics: TOTALS_TOPICS,
-    read: (context) => listMonthTotals(context, addMonths(startMonth, -12), addMonths(startMonth, 11)),
-  });
+  // While the first earlier period loads, the one after it stays on screen.
+  const nextStartMonth = addMonths(startMonth, Math.min(12, monthCount));
+  return {
+    data: overviewActivity ?? data ?? findPeriodActivity(overview, nextStartMonth, monthCount),
+    isError,
+    refetch,
+  };
 }
 
 export function useEarlierMonths(startMonth: Month) {

@@ -1,15 +1,15 @@
-import { goalSettings, selectAwayPeriods, selectDayCounts, selectDayTotals, selectGoals } from '@/db/goals';
+import { goalSettings, selectAwayPeriods, selectDayCounts, selectGoals, selectStudyVisits } from '@/db/goals';
 import { selectMonthTotals } from '@/db/reports';
-import { addDays, addMonths, getMonthOf, type Month } from '@/domain/dates';
+import type { Database } from '@/db/schema';
+import { addMonths, getFirstDay, getLastDay, getMonthOf, type Month } from '@/domain/dates';
 import {
-  getPeriodEndMonth,
+  buildDayTotals,
   getWeekStartDate,
   type Goal,
   type GoalOverview,
   type GoalPeriod,
   listGoalPeriods,
   type PeriodActivity,
-  type PeriodUnit,
 } from '@/domain/goals';
 import type { ManualTotals, MonthTotals } from '@/domain/reports';
 import { getToday, type ServiceContext } from '@/services/context';
@@ -26,16 +26,23 @@ export interface EarlierMonth {
   manualTotals: ManualTotals;
 }
 
+/** `counts` starts on the Monday of the month's first week. */
+async function readMonthDays(database: Database, month: Month) {
+  const range = { startDate: getFirstDay(month), endDate: getLastDay(month) };
+  const counts = await selectDayCounts(database, { ...range, startDate: getWeekStartDate(range.startDate) });
+  return { counts, days: buildDayTotals(month, counts, await selectStudyVisits(database, range)) };
+}
+
 export async function getGoalOverview(context: ServiceContext): Promise<GoalOverview> {
   const { database } = context;
   const currentDate = getToday(context);
   const currentMonth = getMonthOf(currentDate);
-  const startDate = getWeekStartDate(currentDate);
   const { homeGoalId, plannedMinutes } = await goalSettings.read(database);
-  const monthlyTotals = await selectMonthTotals(database, addMonths(currentMonth, -11), currentMonth);
-  const weekCounts = await selectDayCounts(database, { startDate, endDate: addDays(startDate, 6) });
-  const weekMinutesByDay = Object.fromEntries(
-    weekCounts.map((counts) => [counts.date, counts.fieldMinutes + counts.creditMinutes]),
+  const awayPeriods = await selectAwayPeriods(database, { startDate: getWeekStartDate(currentDate) });
+  const monthlyTotals = await selectMonthTotals(database, addMonths(currentMonth, -23), currentMonth);
+  const { counts, days } = await readMonthDays(database, currentMonth);
+  const minutesByDay = Object.fromEntries(
+    counts.map((day) => [day.date, day.fieldMinutes + day.creditMinutes]),
   );
   return {
     currentDate,
@@ -43,9 +50,10 @@ export async function getGoalOverview(context: ServiceContext): Promise<GoalOver
     homeGoalId,
     monthlyTotals,
     currentTotals: monthlyTotals.at(-1)!,
-    weekMinutesByDay,
-    todayMinutes: weekMinutesByDay[currentDate] ?? 0,
-    schedule: { plannedMinutes, awayPeriods: await selectAwayPeriods(database, { startDate }) },
+    days,
+    minutesByDay,
+    todayMinutes: minutesByDay[currentDate] ?? 0,
+    schedule: { plannedMinutes, awayPeriods },
   };
 }
 
@@ -59,12 +67,12 @@ export async function getGoalHistory(context: ServiceContext, goalId: string): P
 
 export async function getPeriodActivity(
   { database }: ServiceContext,
-  period: PeriodUnit,
   startMonth: Month,
+  monthCount: number,
 ): Promise<PeriodActivity> {
   return {
-    monthlyTotals: await selectMonthTotals(database, startMonth, getPeriodEndMonth(period, startMonth)),
-    days: period === 'month' ? await selectDayTotals(database, startMonth) : [],
+    monthlyTotals: await selectMonthTotals(database, startMonth, addMonths(startMonth, monthCount - 1)),
+    days: monthCount === 1 ? (await readMonthDays(database, startMonth)).days : [],
   };
 }
 

@@ -5,21 +5,16 @@ import {
   buildCumulativeSeries,
   buildMonthBars,
   calculateUndatedValue,
+  findPeriodActivity,
   GOAL_METRICS,
   getUncappedValue,
+  PERIOD_MONTH_COUNTS,
   PERIOD_UNITS,
   summarizeGoal,
 } from '@/domain/goals';
 import { saveEntry } from '@/services/activity';
 import { getGoalOverview, getPeriodActivity } from '@/services/goals';
-import {
-  getMonthReport,
-  getMonthTotals,
-  listMonthTotals,
-  saveManualTotals,
-  setCarryOver,
-  setRole,
-} from '@/services/reports';
+import { getMonthReport, getMonthTotals, saveManualTotals, setCarryOver, setRole } from '@/services/reports';
 import { saveReturnVisit, saveVisit } from '@/services/visits';
 import { createTestContext } from '@/tests/support/testContext';
 
@@ -111,7 +106,7 @@ async function assertAgreement(history) {
   });
 
   const overview = await getGoalOverview(context);
-  const monthlyTotals = await listMonthTotals(context, '2025-09', '2027-08');
+  const { monthlyTotals } = findPeriodActivity(overview, '2025-09', 24);
   for (const metric of GOAL_METRICS) {
     const bars = buildMonthBars({ metric, monthlyTotals, goals: [], currentMonth: CURRENT_MONTH });
     const barIndex = bars.months.indexOf(CURRENT_MONTH);
@@ -125,7 +120,8 @@ async function assertAgreement(history) {
       const periodMonths = period === 'year' ? expectedMonths : [expected];
       expect(progress.actualValue).toBe(sumValues(periodMonths.map((month) => month[metric])));
 
-      const activity = await getPeriodActivity(context, period, goal.startMonth);
+      const activity = await getPeriodActivity(context, goal.startMonth, PERIOD_MONTH_COUNTS[period]);
+      expect(findPeriodActivity(overview, goal.startMonth, PERIOD_MONTH_COUNTS[period])).toEqual(activity);
       const series = buildCumulativeSeries({ metric, activity, goals: [goal], context: overview });
       const actualValues = series.actualValues.slice(0, series.lastIndex + 1);
       expect(actualValues.at(-1)).toBe(progress.actualValue);
@@ -135,7 +131,7 @@ async function assertAgreement(history) {
     }
   }
 
-  const activity = await getPeriodActivity(context, 'month', CURRENT_MONTH);
+  const activity = await getPeriodActivity(context, CURRENT_MONTH, 1);
   const { hours, creditHours, studies } = history.manualTotals;
   expect(activity.days.map((day) => getUncappedValue(day, 'hours'))).toEqual(
     activity.days.map((day) => history.entries.find(({ date }) => date === day.date)?.minutes ?? 0),
