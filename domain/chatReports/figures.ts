@@ -1,5 +1,5 @@
 import { isDatePart } from './months';
-import { isUnknownWord } from './tokens';
+import { isPunctuation, isUnknownWord } from './tokens';
 import { type FigureKind, NUMBER_WORDS, UNIT_KINDS } from './vocabulary';
 
 export type Figure = [kind: FigureKind, value: number];
@@ -25,17 +25,37 @@ function parseNumber(word: string): number {
   return hours ? Number(hours) + Number(minutes) / 60 : Number(word.replace(',', '.'));
 }
 
+/** Whether `words[index]` is a "no" that counts a unit, as in "no studies" or "studies: no". */
+export function isZeroCount(words: string[], index: number): boolean {
+  if (words[index] !== 'no') return false;
+  const previousWord = words[index - (isPunctuation(words[index - 1]) ? 2 : 1)];
+  return (
+    precedesUnit(words, index) || (UNIT_KINDS.has(previousWord) && isPunctuation(words[index + 1] ?? '.'))
+  );
+}
+
 /** Whether `words[index]` stands directly before a unit, as "no" does in "no Bible studies". */
-export function precedesUnit(words: string[], index: number): boolean {
+function precedesUnit(words: string[], index: number): boolean {
   const word = words[index + (/^(bible|return)$/.test(words[index + 1]) ? 2 : 1)];
   return UNIT_KINDS.has(word) && word !== 'time';
+}
+
+/** Whether a number of two words, such as "fifty two", starts at `words[index]`. */
+function isCompoundNumber(words: string[], index: number): boolean {
+  const [tens = 0, units = 0] = [words[index], words[index + 1]].map((word) => NUMBER_WORDS.get(word));
+  return tens >= 20 && units >= 1 && units <= 9;
 }
 
 function listTerms(words: string[]): Term[] {
   const terms = words.flatMap((word, index): Term[] => {
     if (/^\d/.test(word)) return isDatePart(word) ? [] : [parseNumber(word)];
-    if (/^(no|any|an?)$/.test(word) && precedesUnit(words, index)) return [/^an?$/.test(word) ? 1 : 0];
+    if (isZeroCount(words, index)) return [0];
+    if (/^(any|an?)$/.test(word) && precedesUnit(words, index)) return [word === 'any' ? 0 : 1];
+    if (/^(none|nil)$/.test(word) && !words.some((other) => UNIT_KINDS.has(other))) return [];
     if (word === 'time' && !/^[\d:-]/.test(words[index + 1] ?? '')) return [null];
+    if (isCompoundNumber(words, index - 1)) return [];
+    if (isCompoundNumber(words, index))
+      return [Number(NUMBER_WORDS.get(word)) + Number(NUMBER_WORDS.get(words[index + 1]))];
     const term = NUMBER_WORDS.get(word) ?? UNIT_KINDS.get(word);
     if (term !== undefined) return [term];
     return isUnknownWord(word) || /^(and|with|plus|new|at)$/.test(word) ? [null] : [];

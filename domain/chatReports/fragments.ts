@@ -46,11 +46,18 @@ function splitByMonth(words: string[], subject: Subject | null, currentMonth: Mo
   const monthIndexes = words.flatMap((word, index) => (MONTH_NUMBERS.has(word) ? [index] : []));
   if (monthIndexes.length < 2 || wholePart.statement.months.length < 2 || wholePart.statement.isUncertain)
     return [wholePart];
+  // "Shared in August and September" holds for each month, but figures cannot be divided between them.
+  const { statement } = wholePart;
+  const isMonthList = words
+    .slice(monthIndexes[0], monthIndexes.at(-1))
+    .every((word) => MONTH_NUMBERS.has(word) || word === 'and' || word === ',');
+  if (isMonthList && statement.figures.length === 0 && new Set(statement.participationValues).size === 1)
+    return statement.months.map((month) => ({ ...wholePart, statement: { ...statement, months: [month] } }));
   if (hasReportData(readStatement(words.slice(0, monthIndexes[0]), currentMonth))) return [wholePart];
   const parts = monthIndexes.map((startIndex, index) =>
     createPart(words.slice(index === 0 ? 0 : startIndex, monthIndexes[index + 1]), subject, currentMonth),
   );
-  return parts.every(({ statement }) => hasReportData(statement)) ? parts : [wholePart];
+  return parts.every((part) => hasReportData(part.statement)) ? parts : [wholePart];
 }
 
 function splitLine(line: string, { memberIndex, currentMonth }: ParseContext): LinePart[] {

@@ -128,13 +128,24 @@ function readUnknownName(tokens: Token[], startIndex: number, index: MemberIndex
     ? startIndex + 1
     : skipTokens(tokens, startIndex, (token) => isUnknownWord(token.text));
   const previousWord = tokens[startIndex - 1]?.text ?? '.';
+  const isExclamation = previousWord === '.' && tokens[startIndex + 1]?.text === '!';
   const isName =
     RELATION_WORDS.has(text) ||
     (isCapitalized && !/^[.!?]$/.test(previousWord)) ||
     (endIndex > startIndex + 1 && tokens[startIndex + 1].isCapitalized) ||
     ((/^([.!?]|for)$/.test(previousWord) || MONTH_NUMBERS.has(previousWord)) &&
       canFollowName(tokens[endIndex]));
-  return isName ? { ...index.suggestMembers(sliceWords(tokens, startIndex, endIndex)), endIndex } : null;
+  return isName && !isExclamation
+    ? { ...index.suggestMembers(sliceWords(tokens, startIndex, endIndex)), endIndex }
+    : null;
+}
+
+/** True for "this is Ana" and "report for Ana", but not for "covered the cart for Ana". */
+function isIntroduction(previousWord: string, tokens: Token[], startIndex: number): boolean {
+  if (!/^(for|from|of)$/.test(previousWord)) return SUBJECT_PREFIXES.has(previousWord);
+  const words = sliceWords(tokens, Math.max(0, startIndex - MAX_NAME_TOKEN_COUNT), startIndex);
+  const topic = words[words.lastIndexOf(previousWord) - 1] ?? '.';
+  return isPunctuation(topic) || MONTH_NUMBERS.has(topic) || /^(report\w*|this|is|behalf|\d{4})$/.test(topic);
 }
 
 /** Returns the people in a line whom it may report on, without addressees and companions. */
@@ -158,9 +169,9 @@ export function findMentions(tokens: Token[], index: MemberIndex): Mention[] {
     // In "my wife Grace" and "Grace says she shared", the name is the subject.
     const isRedundant =
       RELATION_WORDS.has(text) &&
-      (index.hasWord(nextToken?.text ?? '') || (/^s?he$/.test(text) && mentions.length > 0));
+      (index.hasWord(nextToken?.text ?? '') || (/^(s?he|her|his)$/.test(text) && mentions.length > 0));
     const isIntroduced =
-      SUBJECT_PREFIXES.has(previousWord) ||
+      isIntroduction(previousWord, tokens, startIndex) ||
       (nextToken?.text === 'here' && !/^(is|are|my)$/.test(tokens[span.endIndex + 1]?.text));
     if (!isRedundant && (isIntroduced || !NON_SUBJECT_PREFIXES.has(previousWord))) {
       const isLeading =
@@ -169,7 +180,7 @@ export function findMentions(tokens: Token[], index: MemberIndex): Mention[] {
       mentions.push({ ...span, startIndex, position: isIntroduced ? 'introduced' : position });
     }
     // Both names in "with Ana and Mei" are companions.
-    const continuesList = previousWord === 'with' && nextToken?.text === 'and';
+    const continuesList = previousWord === 'with' && /^(and|,)$/.test(nextToken?.text ?? '');
     if (!isRedundant && !continuesList) previousWord = text;
     startIndex = span.endIndex + Number(continuesList);
   }

@@ -47,6 +47,7 @@ function identifyMember(
 function resolveFigures({
   figures,
   participationValues,
+  months,
   unpairedTerms,
   isUncertain,
 }: Statement): ChatFigures & { isUncertain: boolean } {
@@ -64,6 +65,7 @@ function resolveFigures({
     creditHours: credit === undefined ? null : Math.floor(credit),
     isUncertain:
       isUncertain ||
+      months.length > 1 ||
       !Number.isInteger(studies) ||
       (participationValues.length === 0 && !hasActivity) ||
       participationValues.includes(!participated) ||
@@ -113,29 +115,38 @@ function parseMessage(message: ChatMessage, context: ParseContext): ChatReport[]
   const segments = groupSegments(listFragments(message.lines, context), message);
   const isList = new Set(segments.filter(({ hasData }) => hasData).map(({ subject }) => subject)).size > 1;
 
-  return segments.map((segment) => {
-    const { fragments, subject } = segment;
-    const statement = combineSegment(segment);
-    const { isUncertain, ...figures } = resolveFigures(statement);
-    const confidence = getConfidence(segment, statement, isUncertain);
-    const member = identifyMember(segment, senderMatch, isList);
-    const candidates = [senderMatch, subject].flatMap(
-      (match) => match?.members.slice(0, MAX_CANDIDATE_COUNT) ?? [],
-    );
-    const body = message.lines
-      .slice(fragments[0].startLineIndex, fragments[fragments.length - 1].endLineIndex)
-      .join('\n');
-    const [month, otherMonth] = statement.months;
-    return {
-      ...figures,
-      sourceText: joinDetails([message.sender, body], ': '),
-      memberId: member?.id ?? null,
-      candidateIds: [...new Set(candidates.map(({ id }) => id))].slice(0, MAX_CANDIDATE_COUNT),
-      month: month && !otherMonth && month <= context.currentMonth ? month : null,
-      ...(statement.isAuxiliary && { role: 'auxiliary_pioneer' as const }),
-      confidence,
-    };
-  });
+  // A title such as "Peter and Grace" is no report when the reports of both follow it.
+  const reportedMembers = new Set(
+    segments.flatMap(({ subject, hasData }) => (hasData && subject?.members) || []),
+  );
+  const isTitle = ({ subject, hasData }: Segment) =>
+    !hasData && subject?.members.length === 1 && reportedMembers.has(subject.members[0]);
+
+  return segments
+    .filter((segment) => !isTitle(segment))
+    .map((segment) => {
+      const { fragments, subject } = segment;
+      const statement = combineSegment(segment);
+      const { isUncertain, ...figures } = resolveFigures(statement);
+      const confidence = getConfidence(segment, statement, isUncertain);
+      const member = identifyMember(segment, senderMatch, isList);
+      const candidates = [senderMatch, subject].flatMap(
+        (match) => match?.members.slice(0, MAX_CANDIDATE_COUNT) ?? [],
+      );
+      const body = message.lines
+        .slice(fragments[0].startLineIndex, fragments[fragments.length - 1].endLineIndex)
+        .join('\n');
+      const [month, otherMonth] = statement.months;
+      return {
+        ...figures,
+        sourceText: joinDetails([message.sender, body], ': '),
+        memberId: member?.id ?? null,
+        candidateIds: [...new Set(candidates.map(({ id }) => id))].slice(0, MAX_CANDIDATE_COUNT),
+        month: month && !otherMonth && month <= context.currentMonth ? month : null,
+        ...(statement.isAuxiliary && { role: 'auxiliary_pioneer' as const }),
+        confidence,
+      };
+    });
 }
 
 /** Returns an entry for each report in `text`, and for each message without one. Throws a ValidationError for text that is empty or too long. */

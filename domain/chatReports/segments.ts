@@ -3,6 +3,8 @@ import type { Subject } from './mentions';
 import type { ChatMessage } from './messages';
 import { hasReportData, type Statement } from './statements';
 
+const MAX_NAME_LINE_WORD_COUNT = 4;
+
 /** Consecutive fragments that make up one report. */
 export interface Segment {
   fragments: Fragment[];
@@ -42,6 +44,28 @@ function isSignature(paragraph: Fragment[], index: number): boolean {
   return isNameOnly(paragraph[index]) && (!isFollowedByData || isSignedThroughout);
 }
 
+/** Without prefixes, the only signs of the next person's message are an empty line and a month that is named again. */
+function startsNextMessage(
+  { statement }: Fragment,
+  segment: Segment,
+  followsEmptyLine: boolean,
+  lines: string[],
+): boolean {
+  if (segment.hasData)
+    return (
+      followsEmptyLine ||
+      (hasReportData(statement) && statement.months.some((month) => month === segment.month))
+    );
+  // A name may stand alone above its report, but a sentence that mentions somebody is a message of its own.
+  const lastLine = lines[segment.fragments[segment.fragments.length - 1].startLineIndex];
+  return (
+    followsEmptyLine &&
+    segment.subject?.position !== 'introduced' &&
+    !segment.month &&
+    lastLine.split(' ').length > MAX_NAME_LINE_WORD_COUNT
+  );
+}
+
 export function groupSegments(fragments: Fragment[], { sender, lines }: ChatMessage): Segment[] {
   const segments: Segment[] = [];
   let heading: Statement | null = null;
@@ -52,11 +76,14 @@ export function groupSegments(fragments: Fragment[], { sender, lines }: ChatMess
       const [month] = statement.months;
       let segment = segments.at(-1);
       const isSigning = !!segment?.hasData && !segment.subject && isSignature(paragraph, index);
-      // Without prefixes, only an empty line separates one person's message from the next.
+
       const isNewMessage =
         origin === 'sheaf' ||
         (origin === 'afterComment' && segment?.fragments[0].origin === 'sheaf') ||
-        (index === 0 && sender === null && !!segment?.hasData && !isSigning);
+        (sender === null &&
+          !!segment &&
+          !isSigning &&
+          startsNextMessage(fragment, segment, index === 0, lines));
       const isNewSubject = subject !== null && !isSigning && (!!segment?.subject || !!segment?.hasData);
       const isSenderAgain =
         fragment.isFirstPerson &&

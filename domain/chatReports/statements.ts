@@ -1,6 +1,6 @@
 import { addMonths, type Month } from '@/domain/dates';
 
-import { type Figure, precedesUnit, readFigures } from './figures';
+import { type Figure, isZeroCount, readFigures } from './figures';
 import { readMonth } from './months';
 import { isPunctuation, isUnknownWord, splitAfter } from './tokens';
 import {
@@ -46,10 +46,13 @@ export function hasReportData({ figures, participationValues }: Statement): bool
 }
 
 function readParticipation(clause: string[]): boolean[] {
-  const words = clause.filter(
-    (word, index) => !isPunctuation(word) && !(word === 'no' && precedesUnit(clause, index)),
-  );
-  if (words.some((word, index) => ABSENCE_WORDS.has(word) && !isUnknownWord(words[index + 1])))
+  const words = clause.filter((word, index) => !isPunctuation(word) && !isZeroCount(clause, index));
+  if (
+    words.some(
+      (word, index) =>
+        ABSENCE_WORDS.has(word) && !isUnknownWord(words[index + 1]) && words[index + 1] !== 'from',
+    )
+  )
     return [false];
   const answers = words
     .filter((word) => AFFIRMATIVE_ANSWERS.has(word) || NEGATIVE_ANSWERS.has(word))
@@ -59,8 +62,10 @@ function readParticipation(clause: string[]): boolean[] {
       (PARTICIPATION_WORDS.has(word) || ACTIVITY_WORDS.has(word)) &&
       !/^(reports?|group|year)$/.test(words[index + 1]),
   );
-  // Beside an unknown word, as in "no problem", an answer is about something else.
-  if (verbIndex === -1) return words.some(isUnknownWord) ? [] : answers;
+  // The "no" of "no problem" and "no report" says nothing about participation.
+  if (verbIndex === -1)
+    return words.some(isUnknownWord) || words.join(' ').includes('no report') ? [] : answers;
+  if (/^(none|nil)$/.test(words[verbIndex + 1])) return [false];
   const precedingWords = words.slice(0, verbIndex);
   const negationIndex = precedingWords.findIndex((word) => NEGATIONS.has(word));
   // Across an unknown word, as in "not feeling well so shared by letter", the negation's scope is unclear.
@@ -96,7 +101,8 @@ function readClause(words: string[]): Statement {
 
 function readSentence(words: string[], currentMonth: Month): Statement[] {
   const statement = mergeStatements(splitAfter(words, /^([,;/|]|but|so)$/).map(readClause));
-  const isTentative = words.some((word, index) => TENTATIVE_WORDS.has(word) && words[index + 1] !== 'find');
+  const isRequest = words.includes('please') && words.includes('your');
+  const isTentative = isRequest || words.some((word) => TENTATIVE_WORDS.has(word));
   if (isTentative && !hasReportData(statement)) return [];
   const months = words.flatMap((_, index) => readMonth(words, index, currentMonth) ?? []);
   const isUncertain =

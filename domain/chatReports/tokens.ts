@@ -24,6 +24,7 @@ export function tokenize(line: string): Token[] {
     .replace(/\b(b[./]s|r[./]v)\b\.?/gi, (initials) => initials[0] + initials[2])
     .replace(/\bno\.? of\b/gi, 'number of')
     .replace(/\?(?= *(\d|(yes|no|none)\b))/gi, ':')
+    .replace(/['’](\d\d)\b/g, ' 20$1')
     .replace(/&/g, ' and ')
     .match(TOKEN_PATTERN);
   return (sources ?? [])

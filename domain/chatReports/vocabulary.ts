@@ -66,19 +66,19 @@ export const ACTIVITY_WORDS = createWordSet(
 export const PAST_VERBS = createWordSet('did had took went was were got been able managed');
 export const NEGATIONS = createWordSet('no not didnt couldnt wasnt havent hasnt unable never cannot cant');
 export const ABSENCE_WORDS = createWordSet('inactive nothing');
-export const AFFIRMATIVE_ANSWERS = createWordSet('yes y yep yeah ✅ ✔ ✓ ☑');
-export const NEGATIVE_ANSWERS = createWordSet('no n nope ❌ ✖');
+export const AFFIRMATIVE_ANSWERS = createWordSet('yes y true yep yeah ✅ ✔ ✓ ☑');
+export const NEGATIVE_ANSWERS = createWordSet('no n false nope ❌ ✖');
 export const AUXILIARY_WORDS = createWordSet('aux auxiliary auxillary auxilary ap');
 /** A sentence with one of these is a plan, a request or a guess. */
 export const TENTATIVE_WORDS = createWordSet(
-  'will going plan planning hoping next goal aim want if maybe think please pls should would ?',
+  'will going plan planning hoping next goal aim want if maybe think should would yet later waiting missing ?',
 );
 /** The figures of a sentence with one of these may belong to several people, or add to an earlier report. */
 export const QUALIFIER_WORDS = createWordSet('we us our both each more extra another add additional less');
 
 export const FIRST_PERSON_WORDS = createWordSet('i im ive me my mine myself');
 export const RELATION_WORDS = createWordSet(
-  'wife husband son daughter mother mum mom father dad grandma grandmother grandad grandfather aunt uncle kids children she he',
+  'wife husband son daughter mother mum mom father dad grandma grandmother grandad grandfather aunt uncle kids children she he her his',
 );
 export const HONORIFICS = createWordSet('brother bro br sister sis sr mr mrs ms');
 /** The name after one of these is the addressee, a companion or a place. */
@@ -96,12 +96,12 @@ export const ABBREVIATIONS = createWordSet(
 const COMMON_WORDS = createWordSet(`
   a about afraid after again all an any apologies are as away baptised baptized be best bible blessings but by can cart
   comment comments conducted cong congregation correction could couple date delay do does done door due during edited
-  elder everyone family few field following forwarded get go good great greetings have her his home hope hospital how
+  elder everyone family few field following forwarded get go good great greetings have home hope hospital how
   ill info its just kind last late letter love many message month monthly much new note notes now number oh ok okay on
   only or other overseer personal phone pioneer pioneered pioneering placed plus really reg regards regular remarks
   reporting return rp send sending sent showings shown sick so some still take telephone thank that the their them then
   there they this though too total totals unbaptised unbaptized unfortunately unwell update very warm well when wishes
-  work worked writing year yet your youre brothers sisters friends
+  work worked writing year your youre brothers sisters friends please pls sir x xx xxx
 `);
 
 const WORD_COLLECTIONS = [

@@ -23,6 +23,7 @@ function parseRoleText(text: string): Role | null {
   const words = splitWords(text.replace(/\b(\w)\./g, '$1'));
   const key = words.filter((word) => !PUBLISHER_WORD.test(word)).join('');
   if (words.length > 0 && (key === '' || key === 'p')) return 'publisher';
+  if (key === 'regular' && words.includes('publisher')) return 'publisher';
   return PIONEER_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0] ?? null;
 }
 
@@ -46,16 +47,17 @@ function parseRoleCell(cell: string, kind: ColumnKind): Role | null {
   }
 }
 
-/** Combines every column of `row` that can state a role. A status column counts only when there is no role column. */
+/** Combines every column of `row` that can state a role. An unclear status is an error only when there is no role column. */
 export function readRole(
   row: string[],
   columnKinds: (ColumnKind | undefined)[],
 ): { role: Role } | { errorMessage: string } {
   let role: Role = 'publisher';
   for (const [columnIndex, kind] of columnKinds.entries()) {
-    if (!kind || (kind === 'status' && columnKinds.includes('role'))) continue;
+    if (!kind) continue;
     const value = cleanCell(row[columnIndex]).slice(0, MAX_ROLE_LENGTH);
     const cellRole = parseRoleCell(value, kind);
+    if (!cellRole && kind === 'status' && columnKinds.includes('role')) continue;
     if (!cellRole) return { errorMessage: t('roster.errors.unknownRole', { value }) };
     if (cellRole === 'publisher') continue;
     if (role !== 'publisher' && role !== cellRole) return { errorMessage: t('roster.errors.twoRoles') };

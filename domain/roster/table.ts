@@ -15,6 +15,8 @@ import { readRole } from './roleCells';
 
 /** A phone number, a date or an e-mail address. */
 const PERSONAL_DETAIL = /\d(?:[ ()./-]{0,2}\d){6}|\S@\S+\.\S/;
+/** An empty cell, a ruled line, or the code fence that chat apps put around a table. */
+const BLANK_CELL = /^([-_=:*]*|```\w*)$/;
 const LIST_MARKER = /^(\d{1,4}[.)]|[-–•*]) /;
 const TOTAL_ROW = /^((grand |sub)?totals?\b|\d+ (members|publishers|rows|records)$)/;
 const NON_NAME =
@@ -35,7 +37,7 @@ function validateText(text: string, kind: 'name' | 'group'): string | null {
   return PERSONAL_DETAIL.test(text) ? t('roster.errors.personalDetail', { value: text }) : null;
 }
 
-/** Returns null for a row of totals. */
+/** Returns null for a row of totals, and for one with text in ignored columns only, such as a numbered spare row. */
 function readMember(
   row: string[],
   columnKinds: RosterHeader['columnKinds'],
@@ -45,6 +47,10 @@ function readMember(
   if (countFilledCells(row.slice(columnKinds.length)) > 0)
     return { errorMessage: t('roster.errors.extraCells') };
 
+  if (row.length === 1 && columnKinds.length > 1 && /[,;\t|]/.test(row[0]))
+    return { errorMessage: t('roster.errors.otherSeparator') };
+  if (row.length > 1 && !columnKinds.some((kind) => kind && readCell(kind))) return null;
+
   const name = readCell('name').replace(LIST_MARKER, '');
   const displayName = composeName(name, readCell('firstName'), readCell('lastName'));
   if (!displayName) return { errorMessage: t('roster.errors.missingName') };
@@ -53,8 +59,6 @@ function readMember(
   if (errorMessage) return { errorMessage };
   if (NON_NAME.test(normalizeText(displayName)))
     return { errorMessage: t('roster.errors.notAName', { value: displayName }) };
-  if (row.length === 1 && columnKinds.length > 1 && /[,;\t|]/.test(row[0]))
-    return { errorMessage: t('roster.errors.otherSeparator') };
 
   const result = readRole(row, columnKinds);
   return 'role' in result ? { displayName, group, role: result.role } : result;
@@ -70,7 +74,9 @@ function inferHeader(filledRows: string[][]): RosterHeader | null {
 export function parseRosterTable(table: RosterTable): ParsedRoster {
   const foundHeader = findHeader(table);
   const rowIndexes = [...table.keys()].filter(
-    (rowIndex) => rowIndex > (foundHeader?.rowIndex ?? -1) && countFilledCells(table[rowIndex]) > 0,
+    (rowIndex) =>
+      rowIndex > (foundHeader?.rowIndex ?? -1) &&
+      table[rowIndex].some((cell) => cell && !BLANK_CELL.test(cleanCell(cell))),
   );
   if (rowIndexes.length === 0) return rejectRoster(t('roster.errors.empty'));
   if (rowIndexes.length > MAX_ROSTER_ROW_COUNT)

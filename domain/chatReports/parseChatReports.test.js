@@ -1,0 +1,132 @@
+import fc from 'fast-check';
+
+import firstBatch from '@/tests/fixtures/chatReports/firstBatch.json';
+import secondBatch from '@/tests/fixtures/chatReports/secondBatch.json';
+import { parseFixtureText, scoreMessage } from '@/tests/support/chatScoring';
+
+import { MAX_CHAT_TEXT_LENGTH } from '.';
+
+/** Formats a report as "<member> <month> <studies> <hours>", with "?" for whatever the preview asks. */
+function summarizeReport({ memberId, month, participated, studies, hours, confidence }) {
+  const figures = participated ? `${studies} ${hours ?? '-'}` : 'no';
+  return `${memberId ?? '?'} ${month ?? '?'} ${confidence === 'certain' ? figures : '?'}`;
+}
+
+describe.each(Object.entries({ firstBatch, secondBatch }))('%s', (_, messages) => {
+  test('gives no wrong member or figure', () => {
+    expect(messages.filter((message) => scoreMessage(message) === 'wrong')).toEqual([]);
+  });
+
+  test('at least nine in ten messages need no correction', () => {
+    const exactCount = messages.filter((message) => scoreMessage(message) === 'exact').length;
+    expect(exactCount / messages.length).toBeGreaterThanOrEqual(0.9);
+  });
+
+  test('prefixed messages read the same when they are pasted together', () => {
+    const texts = messages.map(({ text }) => text).filter((text) => text.startsWith('['));
+    expect(parseFixtureText(texts.join('\n'))).toEqual(texts.flatMap(parseFixtureText));
+  });
+});
+
+const FROM_PETER = '[02/10/2026, 09:00:00] Peter Okafor: ';
+
+test.each([
+  // Members
+  ['Kwame Boateng Sept shared', ['? 2026-09 0 -']],
+  ['kwame boateng sept shared', ['? 2026-09 0 -']],
+  ['Ama Mensah Sept shared', ['? 2026-09 0 -']],
+  ['Sister Chen Sept shared', ['? 2026-09 0 -']],
+  ['Mei Chen Wong Sept shared', ['? 2026-09 0 -']],
+  ['Ana R. Sept 50 hrs', ['anaReis 2026-09 0 50']],
+  ['Tom, I did 10 hours in Sept', ['? 2026-09 0 10']],
+  ['Sept 10 hours. Thanks, Tom', ['? 2026-09 0 10']],
+  ['Hi Tom Baker, shared in Sept', ['? 2026-09 0 -']],
+  ['[02/10/2026, 09:00] John Smith: Sept shared', ['? 2026-09 0 -']],
+  ["[02/10/2026, 09:00] Mei's sister: Sept shared", ['? 2026-09 0 -']],
+  [`${FROM_PETER}Tom, shared in Sept`, ['? 2026-09 0 -']],
+  [`${FROM_PETER}zoe sept shared`, ['? 2026-09 0 -']],
+  [`${FROM_PETER}Sept shared, sending this for Zoe`, ['? 2026-09 0 -']],
+  [`${FROM_PETER}Her hours for Sept: 50`, ['? 2026-09 0 50']],
+  [`${FROM_PETER}April Sept 50 hrs`, ['? 2026-09 0 50']],
+  [`${FROM_PETER}I covered the cart for Mei Chen and did 10 hours in Sept`, ['? 2026-09 0 10']],
+  [`${FROM_PETER}Shared in Sept with Ana Reis and Mei Chen`, ['peter 2026-09 0 -']],
+  [`${FROM_PETER}Shared in Sept with Ana Reis, Mei Chen`, ['peter 2026-09 0 -']],
+  [
+    `${FROM_PETER}Sept: I shared, and my wife Grace did 50 hours`,
+    ['peter 2026-09 0 -', 'grace 2026-09 0 50'],
+  ],
+  [`${FROM_PETER}Sept\nGrace: 50 hrs\nMe: shared, 1 study`, ['grace 2026-09 0 50', 'peter 2026-09 1 -']],
+  ['Peter and Grace both shared in Sept', ['peter 2026-09 0 -', 'grace 2026-09 0 -']],
+  ['Peter and Grace 60 hours in Sept', ['peter 2026-09 ?', 'grace 2026-09 ?']],
+  ['Mei Chen Sept shared\nZoe Park Sept 30 hrs', ['mei 2026-09 0 -', '? 2026-09 0 30']],
+  ['Mei Chen Sept shared\nzoe 2 studies', ['mei 2026-09 0 -', '? ? 2 -']],
+  ['Mei Chen Sept shared\n\nSept 30 hours', ['mei 2026-09 0 -', '? 2026-09 0 30']],
+  ['Mei Chen Sept shared\nSept 30 hours, 2 studies', ['mei 2026-09 0 -', '? 2026-09 2 30']],
+  ['Sept 50 hrs\nAna Reis\nSept 30 hrs\nPriya Nair', ['anaReis 2026-09 0 50', 'priya 2026-09 0 30']],
+  ['Sept: Ana Reis 50 hrs, Priya Nair 30 hrs', ['anaReis 2026-09 0 50', 'priya 2026-09 0 30']],
+  ['Ana Reis:\nSept 50 hrs\n\nMei Chen:\nSept shared', ['anaReis 2026-09 0 50', 'mei 2026-09 0 -']],
+  ['Mei Chen will send hers later\n\nSept 30 hours', ['? 2026-09 0 30']],
+  // Months
+  ['Ana Reis Aug 47 hrs, Sept 53 hrs', ['anaReis 2026-08 0 47', 'anaReis 2026-09 0 53']],
+  ['Ana Reis 100 hrs in Aug and Sept', ['anaReis ? ?']],
+  ['Ana Reis 3rd Oct: 50 hrs', ['anaReis ? 0 50']],
+  ['Ana Reis 3 Oct 2026: 50 hrs', ['anaReis 2026-10 ?']],
+  ['Ana Reis December 2026 50 hrs', ['anaReis ? 0 50']],
+  ['Ana Reis December 50 hrs', ['anaReis 2025-12 ?']],
+  ['Ana Reis 2025-12 50 hrs', ['anaReis 2025-12 0 50']],
+  [`${FROM_PETER}Shared. I will aux in October`, ['peter ? 0 -']],
+  // Figures
+  ['Ana Reis Sept 52 2', ['anaReis 2026-09 ?']],
+  ['Ana Reis Sept 50-60 hours', ['anaReis 2026-09 ?']],
+  ['Ana Reis Sept 50 hours, 52 hours', ['anaReis 2026-09 ?']],
+  ['Ana Reis Sept 2 more hours', ['anaReis 2026-09 ?']],
+  ['Ana Reis Sept shared, a few studies', ['anaReis 2026-09 ?']],
+  ["Ana Reis Sept: didn't make 50 hours", ['anaReis 2026-09 ?']],
+  ['Ana Reis Sept did not share, 2 studies', ['anaReis 2026-09 ?']],
+  ['Ana Reis Sept 0 hours', ['anaReis 2026-09 ?']],
+  ['Has Mei Chen shared in Sept?', ['? 2026-09 ?']],
+  ['Mei Chen Sept: no report yet', ['mei 2026-09 ?']],
+  ['Nothing from Mei Chen for Sept yet', ['mei 2026-09 ?']],
+  ['Mei Chen Sept shared: false', ['mei 2026-09 no']],
+  ['Ana Reis Sept 40 hours, away 2 weeks', ['anaReis 2026-09 0 40']],
+  ['Ana Reis\nSept\nHours\n52\nStudies\n2', ['anaReis 2026-09 2 52']],
+  ['Mei Chen Sept\nShared? Yes\nNo. of studies: 2', ['mei 2026-09 2 -']],
+  ['Mei Chen Sept\nShared: yes\nStudies: no', ['mei 2026-09 0 -']],
+  ['Mei Chen Sept studies: no', ['mei 2026-09 ?']],
+])('reads %j', (text, expectedSummaries) => {
+  expect(parseFixtureText(text).map(summarizeReport)).toEqual(expectedSummaries);
+});
+
+test('offers both namesakes, and the member whose name is misspelt', () => {
+  expect(parseFixtureText('John Smith Sept shared')[0].candidateIds).toEqual(['johnNorth', 'johnSouth']);
+  expect(parseFixtureText('Kwami Mensah Sept shared')[0].candidateIds).toEqual(['kwame']);
+});
+
+test('refuses text that is empty or exceeds MAX_CHAT_TEXT_LENGTH', () => {
+  expect(() => parseFixtureText(' \n')).toThrow(/at least one message/);
+  expect(() => parseFixtureText('a'.repeat(MAX_CHAT_TEXT_LENGTH + 1))).toThrow(/500,000 characters/);
+});
+
+test('any mix of words gives whole, non-negative figures, and never picks one of two namesakes', () => {
+  const words = firstBatch
+    .flatMap(({ text }) => text.split(' '))
+    .filter((word) => !/north|south/i.test(word));
+  const wordArbitrary = fc.oneof(
+    fc.constantFrom(...words),
+    fc.constantFrom('John Smith', 'John', '\n'),
+    fc.string({ unit: 'binary' }),
+  );
+  fc.assert(
+    fc.property(fc.array(wordArbitrary, { size: 'medium' }), (textWords) => {
+      for (const { memberId, studies, hours, creditHours } of parseFixtureText(
+        `shared ${textWords.join(' ')}`,
+      )) {
+        expect(String(memberId)).not.toMatch(/^john/);
+        expect(
+          [studies, hours ?? 0, creditHours ?? 0].every((value) => Number.isInteger(value) && value >= 0),
+        ).toBe(true);
+      }
+    }),
+    { numRuns: 300 },
+  );
+});
