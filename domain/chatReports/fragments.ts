@@ -81,6 +81,9 @@ function splitLine(line: string, { memberIndex, currentMonth }: ParseContext): L
   const isOpeningSeparate =
     hasReportData(opening.statement) && hasReportData(readStatement(wordLists[0], currentMonth));
   if (!isOpeningSeparate) wordLists[0] = [...openingWords, '-', ...wordLists[0]];
+  // A name after the figures is a signature, or the addressee of a closing "Thanks, Tom".
+  if (!isOpeningSeparate && hasReportData(opening.statement) && mentions[0].position === 'leading')
+    mentions[0].position = 'other';
   const partLists = mentions.map((mention, index) => splitByMonth(wordLists[index], mention, currentMonth));
 
   // "Peter and Grace shared" says the same of both, but its figures may be joint ones.

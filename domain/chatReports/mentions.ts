@@ -99,14 +99,15 @@ function readMemberName(tokens: Token[], startIndex: number, index: MemberIndex)
   const span = applyGroup(tokens, name);
   // Alone, May is a month, and Hope or Grace may be an ordinary word.
   if (name.endIndex === startIndex + 1) {
+    const isLowerCaseInSentence = !isCapitalized && startIndex > 0;
     const nextWord = tokens[skipTokens(tokens, span.endIndex, (token) => /^[:-]$/.test(token.text))]?.text;
     if (MONTH_NUMBERS.has(text) && !MONTH_NUMBERS.has(nextWord)) return null;
-    if (KNOWN_WORDS.has(text) && (span.quality === 'similar' || UNIT_KINDS.has(text) || text.length < 3))
-      return null;
     if (
-      !canFollowName(tokens[span.endIndex]) &&
-      (KNOWN_WORDS.has(text) || (!isCapitalized && startIndex > 0))
+      KNOWN_WORDS.has(text) &&
+      (isLowerCaseInSentence || span.quality === 'similar' || UNIT_KINDS.has(text) || text.length < 3)
     )
+      return null;
+    if (!canFollowName(tokens[span.endIndex]) && (KNOWN_WORDS.has(text) || isLowerCaseInSentence))
       return null;
   }
   // "Kwame Boateng" is not the roster's only Kwame.
