@@ -43,7 +43,6 @@ export function RosterImportScreen() {
     <RecordScreen title={t('roster.title')} query={membersQuery}>
       {(storedMembers) => (
         <RosterPreview
-          key={source.fileName}
           sourceName={source.fileName ?? t('roster.paste.source')}
           roster={source.roster}
           storedMembers={storedMembers}

@@ -104,8 +104,10 @@ export function ChatPreview({ reports, members, month, onEditText, onDone }: Cha
       showToast({ message: t('chatReports.recorded', { count: result.recordedCount }) });
       // Open questions keep the screen open, so that their messages are not lost.
       if (result.questionCount === 0) onDone();
-    } finally {
+      else setIsSaving(false);
+    } catch (error) {
       setIsSaving(false);
+      throw error;
     }
   }
 

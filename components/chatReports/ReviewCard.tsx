@@ -60,7 +60,7 @@ export function ReviewCard({ item, ...handlers }: ReviewHandlers & { item: Revie
           {isQuestion(item) ? (
             <SourceQuote text={draft.sourceText} lineCount={12} />
           ) : (
-            <SourceQuote text={joinDetails(draft.sourceText.split('\n'))} lineCount={2} />
+            <SourceQuote text={joinDetails(draft.sourceText.split('\n'))} lineCount={3} />
           )}
         </Column>
       </ListRow>

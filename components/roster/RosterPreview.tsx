@@ -101,8 +101,9 @@ export function RosterPreview({
       haptics.playFeedback('success');
       showToast({ message: t('roster.added', { count }) });
       onDone();
-    } finally {
+    } catch (error) {
       setIsSaving(false);
+      throw error;
     }
   }
 

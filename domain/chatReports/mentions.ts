@@ -3,6 +3,7 @@ import { isPunctuation, isUnknownWord, listWords, type Token } from './tokens';
 import {
   AFFIRMATIVE_ANSWERS,
   AUXILIARY_WORDS,
+  FIRST_PERSON_WORDS,
   HONORIFICS,
   KNOWN_WORDS,
   MONTH_NUMBERS,
@@ -129,14 +130,17 @@ function readUnknownName(tokens: Token[], startIndex: number, index: MemberIndex
     ? startIndex + 1
     : skipTokens(tokens, startIndex, (token) => isUnknownWord(token.text));
   const previousWord = tokens[startIndex - 1]?.text ?? '.';
-  const isExclamation = previousWord === '.' && tokens[startIndex + 1]?.text === '!';
+  // An opening "Buenas!" or "Hermano, my report" is a greeting.
+  const [nextWord, laterWord] = sliceWords(tokens, startIndex + 1, startIndex + 3);
+  const isGreeting =
+    previousWord === '.' && (nextWord === '!' || (nextWord === ',' && FIRST_PERSON_WORDS.has(laterWord)));
   const isName =
     RELATION_WORDS.has(text) ||
     (isCapitalized && !/^[.!?]$/.test(previousWord)) ||
     (endIndex > startIndex + 1 && tokens[startIndex + 1].isCapitalized) ||
     ((/^([.!?]|for)$/.test(previousWord) || MONTH_NUMBERS.has(previousWord)) &&
       canFollowName(tokens[endIndex]));
-  return isName && !isExclamation
+  return isName && !isGreeting
     ? { ...index.suggestMembers(sliceWords(tokens, startIndex, endIndex)), endIndex }
     : null;
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import firstBatch from '@/tests/fixtures/chatReports/firstBatch.json';
 import secondBatch from '@/tests/fixtures/chatReports/secondBatch.json';
+import thirdBatch from '@/tests/fixtures/chatReports/thirdBatch.json';
 import { parseFixtureText, scoreMessage } from '@/tests/support/chatScoring';
 
 import { MAX_CHAT_TEXT_LENGTH } from '.';
@@ -12,7 +13,7 @@ function summarizeReport({ memberId, month, participated, studies, hours, confid
   return `${memberId ?? '?'} ${month ?? '?'} ${confidence === 'certain' ? figures : '?'}`;
 }
 
-describe.each(Object.entries({ firstBatch, secondBatch }))('%s', (_, messages) => {
+describe.each(Object.entries({ firstBatch, secondBatch, thirdBatch }))('%s', (_, messages) => {
   test('gives no wrong member or figure', () => {
     expect(messages.filter((message) => scoreMessage(message) === 'wrong')).toEqual([]);
   });

@@ -139,7 +139,10 @@ function parseMessage(message: ChatMessage, context: ParseContext): ChatReport[]
       const [month, otherMonth] = statement.months;
       return {
         ...figures,
-        sourceText: joinDetails([message.sender, body], ': '),
+        sourceText: joinDetails(
+          [(confidence === 'none' || message.sender !== member?.displayName) && message.sender, body],
+          ': ',
+        ),
         memberId: member?.id ?? null,
         candidateIds: [...new Set(candidates.map(({ id }) => id))].slice(0, MAX_CANDIDATE_COUNT),
         month: month && !otherMonth && month <= context.currentMonth ? month : null,

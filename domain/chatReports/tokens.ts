@@ -23,8 +23,9 @@ export function tokenize(line: string): Token[] {
     .normalize('NFKC')
     .replace(/\b(b[./]s|r[./]v)\b\.?/gi, (initials) => initials[0] + initials[2])
     .replace(/\bno\.? of\b/gi, 'number of')
-    .replace(/\?(?= *(\d|(yes|no|none)\b))/gi, ':')
+    .replace(/\?(?= *(\d|(y|yes|n|no|none)\b))/gi, ':')
     .replace(/['’](\d\d)\b/g, ' 20$1')
+    .replace(/\bstud(?:ying|ied) with (\w+) (?:people|persons?)\b/gi, '$1 studies')
     .replace(/&/g, ' and ')
     .match(TOKEN_PATTERN);
   return (sources ?? [])

@@ -102,6 +102,8 @@ const COMMON_WORDS = createWordSet(`
   reporting return rp send sending sent showings shown sick so some still take telephone thank that the their them then
   there they this though too total totals unbaptised unbaptized unfortunately unwell update very warm well when wishes
   work worked writing year your youre brothers sisters friends please pls sir x xx xxx
+  actually already altogether anyway attached below busy completed ended finally finished forgot gosh however made mate
+  oops ps reached right sadly same spent submitting today whoops
 `);
 
 const WORD_COLLECTIONS = [

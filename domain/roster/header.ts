@@ -41,7 +41,7 @@ function classifyColumn(title: string): ColumnKind | undefined {
   return COLUMN_KINDS.find((kind) => TITLE_PATTERNS[kind].test(key));
 }
 
-function readHeader(row: string[], rowIndex: number): RosterHeader | null {
+function readHeader(row: string[], rowIndex: number, isFirstRow: boolean): RosterHeader | null {
   const columnKinds = row.map(classifyColumn);
   const knownCount = columnKinds.filter(Boolean).length;
   if (!NAME_KINDS.some((kind) => columnKinds.includes(kind))) {
@@ -49,6 +49,8 @@ function readHeader(row: string[], rowIndex: number): RosterHeader | null {
     const personIndex = columnKinds.indexOf('person');
     if (personIndex === -1) return null;
     if (knownCount === 1 && countFilledCells(row.slice(0, personIndex)) > 0) return null;
+    // Alone and further down, "Publishers" heads a section, and the rows above it may be members.
+    if (!isFirstRow && countFilledCells(row) === 1) return null;
     columnKinds[personIndex] = 'name';
   }
   return { rowIndex, columnKinds, score: knownCount + 1 - 1 / countFilledCells(row) };
@@ -61,7 +63,7 @@ export function findHeader(table: RosterTable): RosterHeader | null {
   for (const [rowIndex, row] of table.entries()) {
     if (countFilledCells(row) === 0) continue;
     if (++searchedRowCount > HEADER_SEARCH_ROW_COUNT) break;
-    const header = readHeader(row, rowIndex);
+    const header = readHeader(row, rowIndex, searchedRowCount === 1);
     if (header && header.score > (bestHeader?.score ?? 0)) bestHeader = header;
   }
   return bestHeader;

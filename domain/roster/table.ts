@@ -20,7 +20,7 @@ const BLANK_CELL = /^([-_=:*]*|```\w*)$/;
 const LIST_MARKER = /^(\d{1,4}[.)]|[-–•*]) /;
 const TOTAL_ROW = /^((grand |sub)?totals?\b|\d+ (members|publishers|rows|records)$)/;
 const NON_NAME =
-  /\b(congregation|roster|group|members|publishers?|pioneers?|exported|printed|generated|updated)\b|^#|:|^[\d .,?=–—-]+$/;
+  /\b(congregation|roster|group|members|publishers?|pioneers?|exported|printed|generated|updated)\b|^names?$|^#|:|^[\d .,?=–—-]+$/;
 
 /** Beside one partial column, "Name" holds either the other part or the whole name. */
 function composeName(name: string, firstName: string, lastName: string): string {
@@ -47,6 +47,9 @@ function readMember(
   if (countFilledCells(row.slice(columnKinds.length)) > 0)
     return { errorMessage: t('roster.errors.extraCells') };
 
+  // A single column may hold "Reis, Ana", but "Ana Reis,North" is two cells.
+  if (columnKinds.length === 1 && /,\S|[;|]/.test(row[0]))
+    return { errorMessage: t('roster.errors.extraCells') };
   if (row.length === 1 && columnKinds.length > 1 && /[,;\t|]/.test(row[0]))
     return { errorMessage: t('roster.errors.otherSeparator') };
   if (row.length > 1 && !columnKinds.some((kind) => kind && readCell(kind))) return null;
@@ -71,13 +74,17 @@ function inferHeader(filledRows: string[][]): RosterHeader | null {
   return { rowIndex: -1, columnKinds: [...Array<undefined>(nameIndex), 'name'], score: 0 };
 }
 
+/** Stops one row past `MAX_ROSTER_ROW_COUNT`. */
+function listFilledRowIndexes(table: RosterTable, startIndex: number): number[] {
+  const rowIndexes: number[] = [];
+  for (let index = startIndex; index < table.length && rowIndexes.length <= MAX_ROSTER_ROW_COUNT; index++)
+    if (table[index].some((cell) => cell && !BLANK_CELL.test(cleanCell(cell)))) rowIndexes.push(index);
+  return rowIndexes;
+}
+
 export function parseRosterTable(table: RosterTable): ParsedRoster {
   const foundHeader = findHeader(table);
-  const rowIndexes = [...table.keys()].filter(
-    (rowIndex) =>
-      rowIndex > (foundHeader?.rowIndex ?? -1) &&
-      table[rowIndex].some((cell) => cell && !BLANK_CELL.test(cleanCell(cell))),
-  );
+  const rowIndexes = listFilledRowIndexes(table, foundHeader ? foundHeader.rowIndex + 1 : 0);
   if (rowIndexes.length === 0) return rejectRoster(t('roster.errors.empty'));
   if (rowIndexes.length > MAX_ROSTER_ROW_COUNT)
     return rejectRoster(t('roster.errors.tooManyRows', { max: MAX_ROSTER_ROW_COUNT }));

@@ -11,12 +11,14 @@ import {
   rejectRoster,
 } from '@/domain/roster';
 
+const MAX_SAMPLE_LENGTH = 100_000;
 /** In order of preference. The comma is last, so that a single column can hold "Reis, Ana". */
 const DELIMITERS = ['\t', ';', '|', ','];
 
 /** Returns the delimiter that yields the best header. Papa's own guess is misled by a title above the header. */
 function selectDelimiter(text: string): string {
   const sampleLines = text
+    .slice(0, MAX_SAMPLE_LENGTH)
     .split('\n')
     .filter((line) => /[^\s,;|"]/.test(line))
     .slice(0, HEADER_SEARCH_ROW_COUNT);

@@ -138,6 +138,8 @@ describe('parseRosterText', () => {
     ['Ana Reis +44 7700 900123', 1, /phone number/],
     ['Name,Group\nAna Reis,ana@example.org', 2, /e-mail address/],
     ['Riverside congregation\nAna Reis', 1, /heading/],
+    ['Ana Reis\nPublishers\nMei Chen', 2, /heading/],
+    ['Members\nAna Reis,North', 2, /more cells than the header/],
     ['Name\n#REF!', 2, /not a name/],
     [`Name\n${'a'.repeat(101)}`, 2, /longer than 100/],
   ])('reports the cause and row for %j', (text, rowNumber, messagePattern) => {
