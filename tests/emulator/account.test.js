@@ -24,6 +24,11 @@ async function simulateRelaunch({ account, secrets }) {
   return createProductionBackup(storedSecrets);
 }
 
+// Firebase does not clear its 30 s timeout after a failed fetch, and a real timer would delay Jest's exit.
+beforeEach(() => {
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+});
+
 afterEach(() => jest.useRealTimers());
 
 test('refusals have typed codes, and an unknown address equals a wrong password', async () => {
@@ -54,7 +59,6 @@ test('a session survives a relaunch while offline, and sign-out removes it', asy
 });
 
 test('an expired token is refreshed by the next call, never by a timer', async () => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   const { store } = await signInNewUser();
   fetch.mockClear();
   await jest.advanceTimersByTimeAsync(24 * 60 * 60 * 1000);
