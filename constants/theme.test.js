@@ -1,3 +1,5 @@
+import { HIGHLIGHT_COLORS } from '@/domain/bible';
+
 import { BRAND_COLORS, THEMES_BY_NAME } from './theme';
 
 function calculateLuminance(hexColor) {
@@ -21,6 +23,10 @@ const COLOR_PAIRS = [
   ...TONES.flatMap((tone) => [
     [tone, `${tone}Surface`],
     ['text', `${tone}Surface`],
+  ]),
+  ...HIGHLIGHT_COLORS.flatMap((color) => [
+    ['text', `${color}Highlight`],
+    ['accent', `${color}Highlight`],
   ]),
   ['onAccent', 'accent'],
   ['onGold', 'gold'],

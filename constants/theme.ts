@@ -36,6 +36,11 @@ const LIGHT_COLORS = {
   danger: '#b3261e',
   dangerSurface: '#fbe9e7',
   toast: '#1a1a2e',
+  yellowHighlight: '#fdf0a6',
+  greenHighlight: '#cdeecb',
+  blueHighlight: '#cfe4fb',
+  pinkHighlight: '#fbd5e5',
+  orangeHighlight: '#ffd9b0',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -73,6 +78,11 @@ export const THEMES_BY_NAME: Record<ThemeName, Theme> = {
       danger: '#ff8f85',
       dangerSurface: '#3b1d1a',
       toast: '#33394a',
+      yellowHighlight: '#4d4410',
+      greenHighlight: '#1c4529',
+      blueHighlight: '#1b3c61',
+      pinkHighlight: '#58233f',
+      orangeHighlight: '#5e3212',
     },
   },
   sepia: {
@@ -97,6 +107,11 @@ export const THEMES_BY_NAME: Record<ThemeName, Theme> = {
       danger: '#a3231f',
       dangerSurface: '#f6dacb',
       toast: '#3b2a1a',
+      yellowHighlight: '#f5e08c',
+      greenHighlight: '#cde2b0',
+      blueHighlight: '#c8dcea',
+      pinkHighlight: '#f5cfd6',
+      orangeHighlight: '#fbcf9f',
     },
   },
 };

@@ -1,4 +1,4 @@
-import type { Compilable, Insertable, RawBuilder } from 'kysely';
+import type { Compilable, Insertable, Kysely as KyselyDatabase, RawBuilder } from 'kysely';
 
 import { createDialect } from './driver';
 import { DummyDriver, Kysely, sql } from './kysely';
@@ -35,17 +35,20 @@ class Placeholder {
 
 type Bind<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
 
-const queryBuilder = new Kysely<Schema>({ dialect: createDialect(new DummyDriver()) });
+const queryBuilder = new Kysely<unknown>({ dialect: createDialect(new DummyDriver()) });
 
 /**
  * Compiles a query on first use and reuses the SQL, because building a Kysely query takes longer
  * than running an indexed one. `bind(name)` marks where `values[name]` is bound.
  */
-export function prepareQuery<Values = void>() {
-  return <Row>(buildQuery: (builder: Database, bind: Bind<Values>) => Compilable<Row>) => {
+export function prepareQuery<Values = void, Tables = Schema>() {
+  return <Row>(buildQuery: (builder: KyselyDatabase<Tables>, bind: Bind<Values>) => Compilable<Row>) => {
     let compiledQuery: ReturnType<Compilable<Row>['compile']> | undefined;
-    return async (database: Database, values: Values): Promise<Row[]> => {
-      compiledQuery ??= buildQuery(queryBuilder, (name) => sql`${new Placeholder(name)}`).compile();
+    return async (database: KyselyDatabase<Tables>, values: Values): Promise<Row[]> => {
+      compiledQuery ??= buildQuery(
+        queryBuilder as KyselyDatabase<Tables>,
+        (name) => sql`${new Placeholder(name)}`,
+      ).compile();
       const parameters = compiledQuery.parameters.map((parameter) =>
         parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
       );

@@ -16,6 +16,10 @@ export interface SqlConnection {
 export interface SqlProvider {
   /** Opens or creates `databaseName` under a raw 256-bit key. A wrong key fails on the first read. */
   openEncrypted(databaseName: string, keyHex: string): Promise<SqlConnection>;
+  /** Opens an unencrypted database that rejects writes. An absent one fails here or on the first read. */
+  openReadOnly(databaseName: string): Promise<SqlConnection>;
+  /** Copies the bundled Bible database to `databaseName`, which must be absent. The copy is not atomic. */
+  copyBibleAsset(databaseName: string): Promise<void>;
   /** Returns the names of the existing databases. Every database name ends in `.db`. */
   listDatabases(): Promise<string[]>;
   /** Deletes a closed database and its journal files. Does nothing if it is absent. */

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -11,6 +11,7 @@ import { QueryView } from './QueryView';
 
 interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: PagedQueryState<Item>;
+  ref?: Ref<FlashListRef<Item>>;
   header?: ReactNode;
   emptyState: ReactElement;
   /** Scrolls a focused input in a row above the keyboard. */

@@ -1,3 +1,4 @@
+import { loadBibleAssetUri } from '@/platform/bibleAsset';
 import { DATABASE_FILE_SUFFIXES, isDatabaseName, type SqlConnection, type SqlProvider } from '@/platform/sql';
 
 import { getDevState } from './devState';
@@ -36,6 +37,16 @@ async function openConnection(databaseName: string): Promise<SqlConnection> {
 /** SQLite's WebAssembly build has no encryption, so the key is ignored. */
 export const sql: SqlProvider = {
   openEncrypted: openConnection,
+  async openReadOnly(databaseName) {
+    const connection = await openConnection(databaseName);
+    await connection.executeScript('PRAGMA query_only = ON');
+    return connection;
+  },
+  async copyBibleAsset(databaseName) {
+    if (getDevState().isDiskFull) throw new Error('database or disk is full');
+    const response = await fetch(await loadBibleAssetUri());
+    await callWorker('import', databaseName, await response.arrayBuffer());
+  },
   listDatabases: async () => (await callWorker<string[]>('list', '')).filter(isDatabaseName),
   async deleteDatabase(databaseName) {
     for (const suffix of DATABASE_FILE_SUFFIXES) await callWorker('delete', databaseName + suffix);

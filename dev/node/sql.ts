@@ -1,8 +1,11 @@
 import Sqlite from 'better-sqlite3-multiple-ciphers';
-import { existsSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
+import { BIBLE_DATABASE_NAME } from '@/constants/bible';
 import { DATABASE_FILE_SUFFIXES, isDatabaseName, type SqlConnection, type SqlProvider } from '@/platform/sql';
+
+const BIBLE_ASSET_PATH = path.join(__dirname, '../../assets/bible', BIBLE_DATABASE_NAME);
 
 /**
  * The addon keeps the error class of the first module registry that loaded it. Rethrowing gives each
@@ -45,6 +48,10 @@ export function createSqlProvider(rootDirectory: string): SqlProvider {
       database.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${keyHex}'"`);
       return toConnection(database);
     },
+    openReadOnly: (databaseName) =>
+      callSqlite(() => toConnection(new Sqlite(path.join(directory, databaseName), { readonly: true }))),
+    copyBibleAsset: async (databaseName) =>
+      copyFileSync(BIBLE_ASSET_PATH, path.join(directory, databaseName)),
     listDatabases: async () => (existsSync(directory) ? readdirSync(directory).filter(isDatabaseName) : []),
     async deleteDatabase(databaseName) {
       for (const suffix of DATABASE_FILE_SUFFIXES)

@@ -8,6 +8,7 @@ const poolPromise = initializeSqlite().then((sqlite) =>
 
 const handlers = {
   open: (pool, path) => void databases.set(path, new pool.OpfsSAHPoolDb(path)),
+  import: (pool, path, bytes) => pool.importDb(path, bytes),
   execute: (_pool, path, sql, bind) =>
     databases
       .get(path)

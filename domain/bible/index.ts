@@ -1,2 +1,4 @@
 export * from './annotations';
+export * from './books';
 export * from './references';
+export * from './search';

@@ -1,5 +1,7 @@
+import { File } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
+import { loadBibleAssetUri } from '@/platform/bibleAsset';
 import {
   DATABASE_FILE_SUFFIXES,
   EncryptionUnavailableError,
@@ -8,7 +10,7 @@ import {
   type SqlProvider,
 } from '@/platform/sql';
 
-import { files } from './files';
+import { files, resolveFile } from './files';
 
 /** expo-sqlite's default directory is `SQLite` under the documents directory on both systems. */
 const DATABASE_DIRECTORY = 'documents/SQLite';
@@ -47,6 +49,15 @@ export const sql: SqlProvider = {
       throw error;
     }
     return toConnection(database);
+  },
+  async openReadOnly(databaseName) {
+    // SQLCipher reads a plain database when no key is set. expo-sqlite has no read-only open flag.
+    const database = await openConnection(databaseName);
+    await database.execAsync('PRAGMA query_only = ON');
+    return toConnection(database);
+  },
+  async copyBibleAsset(databaseName) {
+    await new File(await loadBibleAssetUri()).copy(resolveFile(`${DATABASE_DIRECTORY}/${databaseName}`));
   },
   listDatabases: async () => (await files.listDirectory(DATABASE_DIRECTORY)).filter(isDatabaseName),
   async deleteDatabase(databaseName) {

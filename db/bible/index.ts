@@ -1,0 +1,3 @@
+export * from './annotations';
+export * from './text';
+export * from './textDatabase';

@@ -1,0 +1,3 @@
+export * from './annotations';
+export * from './reading';
+export * from './search';
