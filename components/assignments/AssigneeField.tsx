@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
@@ -31,6 +32,8 @@ export function AssigneeField({ control, name, label, members, excludedId }: Ass
   const { field, fieldState } = useController({ control, name });
   const selectedMember = useMember(field.value ?? '').data;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // The picker is an overlay, so it would cover a screen that a tapped notification opens.
+  const isFocused = useIsFocused();
   const options = useMemo(() => {
     if (!isPickerOpen) return [];
     // Formatting a date is slow on Hermes, and most members share theirs with others.
@@ -69,7 +72,7 @@ export function AssigneeField({ control, name, label, members, excludedId }: Ass
           }
         />
       </ListCard>
-      {isPickerOpen && (
+      {isPickerOpen && isFocused && (
         <MemberPicker
           title={t(`assignments.picker.${name}`)}
           members={options}

@@ -39,7 +39,7 @@ export function AssignmentRow({ assignment, currentDateTime, onMarkDone }: Assig
         )
       }
     >
-      <AssignmentStatusPill assignment={assignment} currentDateTime={currentDateTime} hasTime />
+      <AssignmentStatusPill assignment={assignment} currentDateTime={currentDateTime} hasDate />
     </ListRow>
   );
 }

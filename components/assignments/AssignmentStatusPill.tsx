@@ -1,30 +1,30 @@
 import { Pill } from '@/components/ui';
 import { t } from '@/constants/text';
 import { type Assignment, getAssignmentStatus } from '@/domain/assignments';
-import { formatAppointment, getDayOf, type LocalDateTime } from '@/domain/dates';
+import { formatAppointment, formatRelativeDay, getDayOf, type LocalDateTime } from '@/domain/dates';
 
 const STATUS_APPEARANCE = {
   upcoming: { tone: 'accent', icon: 'calendar' },
-  overdue: { tone: 'warning', icon: 'alarm' },
+  overdue: { tone: 'danger', icon: 'alarm' },
   done: { tone: 'success', icon: 'checkmark-circle' },
 } as const;
 
 interface AssignmentStatusPillProps {
   assignment: Assignment;
   currentDateTime: LocalDateTime;
-  hasTime?: boolean;
+  hasDate?: boolean;
 }
 
-export function AssignmentStatusPill({ assignment, currentDateTime, hasTime }: AssignmentStatusPillProps) {
+export function AssignmentStatusPill({ assignment, currentDateTime, hasDate }: AssignmentStatusPillProps) {
   const status = getAssignmentStatus(assignment, currentDateTime);
   const statusText = t(`assignments.statuses.${status}`);
 
-  function formatLabelWithTime(): string {
-    const dateTime = formatAppointment(assignment.dueAt, getDayOf(currentDateTime));
-    return status === 'upcoming'
-      ? dateTime
-      : t('assignments.statusWithTime', { status: statusText, dateTime });
+  function formatLabelWithDate(): string {
+    const today = getDayOf(currentDateTime);
+    if (status === 'upcoming') return formatAppointment(assignment.dueAt, today);
+    const date = formatRelativeDay(getDayOf(assignment.dueAt), today);
+    return t('assignments.statusWithDate', { status: statusText, date });
   }
 
-  return <Pill {...STATUS_APPEARANCE[status]} label={hasTime ? formatLabelWithTime() : statusText} />;
+  return <Pill {...STATUS_APPEARANCE[status]} label={hasDate ? formatLabelWithDate() : statusText} />;
 }

@@ -29,7 +29,7 @@ export function UpcomingAssignments() {
             {overdueCount > 0 && (
               <ListRow
                 icon="alarm"
-                tone="warning"
+                tone="danger"
                 title={t('assignments.overdueCount', { count: overdueCount })}
                 onPress={openList}
               />

@@ -4,7 +4,7 @@ export const assignments = {
   add: 'Add an assignment',
   filter: { label: 'Show', pending: 'To do', done: 'Done' },
   statuses: { upcoming: 'Upcoming', overdue: 'Overdue', done: 'Done' },
-  statusWithTime: '{{status}}: {{dateTime}}',
+  statusWithDate: '{{status}}: {{date}}',
   withAssistant: '{{member}}, with {{assistant}}',
   overdueCount_one: '{{count, number}} assignment is overdue',
   overdueCount_other: '{{count, number}} assignments are overdue',

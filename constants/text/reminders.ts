@@ -16,7 +16,7 @@ export const reminders = {
       title: 'Collect the missing reports',
       body: 'See who has yet to report for {{month}}.',
     },
-    summary: { title: 'Send the month’s summary', body: 'The totals for {{month}} are due by the 20th.' },
+    summary: { title: 'Send the summary', body: 'The totals for {{month}} are due by the 20th.' },
     overflow: { title: 'You have more reminders', body: 'Open Sheaf to keep them coming.' },
   },
   permission: {

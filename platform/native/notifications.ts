@@ -14,12 +14,19 @@ async function createChannel(): Promise<void> {
   });
 }
 
+/** On Android the user can turn off the channel while the app keeps its permission. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await ExpoNotifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === ExpoNotifications.AndroidImportance.NONE;
+}
+
 /** Android 13 and later report the status `denied` before the first prompt, so `canAskAgain` decides. */
-function toPermission({
+async function toPermission({
   status,
   canAskAgain,
-}: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
-  if (status === 'granted') return 'granted';
+}: ExpoNotifications.NotificationPermissionsStatus): Promise<NotificationPermission> {
+  if (status === 'granted') return (await isChannelBlocked()) ? 'denied' : 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }
 

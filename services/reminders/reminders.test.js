@@ -49,6 +49,8 @@ beforeEach(async () => {
 
 afterEach(() => {
   stopScheduler();
+  jest.useRealTimers();
+  jest.restoreAllMocks();
   expect(errors).toEqual([]);
 });
 
@@ -128,6 +130,24 @@ test('a write during a reconciliation is reconciled after it', async () => {
   await waitForScheduler();
   expect(notifications.schedule).toHaveBeenCalledTimes(1);
   expect(listIdentifiers()).toEqual([]);
+});
+
+test('a change of time zone in the foreground moves the reminders while `Date` keeps the old zone', async () => {
+  jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate'] });
+  await startScheduler();
+  await savePerson('2027-01-20');
+  // As on Hermes, only a new formatter sees the change.
+  const { DateTimeFormat } = Intl;
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (locale, options) => new DateTimeFormat(locale, { timeZone: 'Australia/Eucla', ...options }),
+    );
+  jest.advanceTimersByTime(60_000);
+  await waitForScheduler();
+  expect(await notifications.listScheduled()).toMatchObject([
+    { triggerTimeMs: Date.parse('2027-01-20T09:00+08:45') },
+  ]);
 });
 
 describe('the permission', () => {

@@ -107,7 +107,7 @@ test('a keeper’s reminders open their month, and "Delete all data" cancels eve
 
   await app.callDevControl('setClock', '2027-01-18T08:00');
   await app.tap(/^Reminders: \d+ today/);
-  await app.tap(/^Send the month’s summary The totals for December/);
+  await app.tap(/^Send the summary The totals for December/);
   await expect(app.getControl('Summary', 'heading')).toBeVisible();
   await expect(app.getText('December 2026').first()).toBeVisible();
   await app.tap('Back');
