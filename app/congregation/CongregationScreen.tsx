@@ -102,6 +102,12 @@ function Dashboard({ dashboard }: { dashboard: CongregationDashboard }) {
           onPress={() => navigation.navigate('RosterImport')}
         />
         <ListRow
+          icon="people"
+          title={t('congregation.groups.title')}
+          subtitle={t('congregation.dashboard.groupsHint')}
+          onPress={() => navigation.navigate('Groups')}
+        />
+        <ListRow
           icon="id-card"
           title={t('congregation.exports.cards')}
           subtitle={t('congregation.dashboard.exportHint')}

@@ -3,16 +3,7 @@ import { useState } from 'react';
 
 import type { RouteProps } from '@/app/navigation/screenTypes';
 import { MemberRow } from '@/components/congregation/MemberRow';
-import {
-  Button,
-  Choices,
-  EmptyState,
-  IconButton,
-  ListCard,
-  Screen,
-  SearchBar,
-  VirtualList,
-} from '@/components/ui';
+import { Button, Choices, EmptyState, ListCard, Screen, SearchBar, VirtualList } from '@/components/ui';
 import { t } from '@/constants/text';
 import { useMembersWithStatus } from '@/hooks/congregation';
 
@@ -30,14 +21,6 @@ export function MembersScreen({ route }: RouteProps<'Members'>) {
     <Screen
       title={t('congregation.members.title')}
       isScrollable={false}
-      headerActions={
-        <IconButton
-          variant="header"
-          icon="albums-outline"
-          label={t('congregation.groups.title')}
-          onPress={() => navigation.navigate('Groups')}
-        />
-      }
       toolbar={
         <>
           <SearchBar label={t('congregation.search')} value={searchQuery} onChange={setSearchQuery} />

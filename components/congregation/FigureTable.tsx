@@ -73,7 +73,7 @@ export function FigureTable({ header, rows, totalRow }: FigureTableProps) {
         style={[styles.row, styles.header, { backgroundColor: colors.raisedSurface }]}
       >
         {header.map((title) => (
-          <AppText key={title} variant="small" align="right" style={styles.cell}>
+          <AppText key={title} variant="small" align="right" maxFontSizeMultiplier={1.15} style={styles.cell}>
             {title}
           </AppText>
         ))}
@@ -89,5 +89,5 @@ export function FigureTable({ header, rows, totalRow }: FigureTableProps) {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: 9 },
   header: { justifyContent: 'flex-end' },
-  cell: { width: '21%' },
+  cell: { width: '19%' },
 });

@@ -29,6 +29,7 @@ export function ReportOptionsSheet({
 }: ReportOptionsSheetProps) {
   const { report, role } = entry;
   const month = formatMonth(entry.month);
+  const reportLabel = t('congregation.report.title', { month });
   const roleLabel = t('congregation.report.role', { month });
   const countingNote = describeCounting(entry);
   const hasCredit = report !== null && report.creditHours !== null;
@@ -42,12 +43,15 @@ export function ReportOptionsSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       {countingNote ? <AppText color="secondaryText">{countingNote}</AppText> : null}
-      <Choices
-        label={month}
-        options={PARTICIPATION_OPTIONS}
-        value={report?.participated}
-        onChange={(participated) => applyChanges({ participated })}
-      />
+      <Field label={reportLabel}>
+        <Choices
+          layout="chips"
+          label={reportLabel}
+          options={PARTICIPATION_OPTIONS}
+          value={report?.participated}
+          onChange={(participated) => applyChanges({ participated })}
+        />
+      </Field>
       <Field label={roleLabel}>
         <Choices
           layout="chips"

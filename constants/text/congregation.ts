@@ -32,6 +32,7 @@ export const congregation = {
     pasteHint: 'From chat messages, one or many',
     import: 'Import a roster',
     importHint: 'From Excel, CSV or pasted text',
+    groupsHint: 'Rename or merge them',
     exportHint: 'As PDF or Excel, for a group or everyone',
     overdue: '{{month}} is still open. Close it so that late reports count in the next month.',
     openSummary: 'Open its summary',
@@ -102,7 +103,7 @@ export const congregation = {
     title: 'Record card',
     edit: 'Edit card',
     editHint:
-      'Tap a month to record “shared”. Months before {{month}} go on this card only and change no summary.',
+      'Tap a month to record “shared”. Months before {{month}} go on this card only, and add to no totals.',
     history: 'On this card only',
     late: 'Late, counted in {{month}}',
     credit: '{{hours, number}} h credit',
@@ -123,7 +124,7 @@ export const congregation = {
       missing: 'Missing {{count, number}}',
       received: 'Received {{count, number}}',
     },
-    hint: 'Tap a name to record “shared”, or type the figures.',
+    hint: 'Tap a name to record “shared”.',
     closed:
       '{{month}} is closed. A new report is late and counts in {{openMonth}}. A correction leaves the closed totals as they are.',
     shareMissing: 'Share the missing list',
@@ -156,6 +157,7 @@ export const congregation = {
     field: '{{field}}: {{name}}',
     options: 'Options: {{name}}',
     tapHint: 'Records “shared”',
+    title: 'Report for {{month}}',
     role: 'Role in {{month}}',
     addCredit: 'Add credit hours',
     removeCredit: 'Remove credit hours',

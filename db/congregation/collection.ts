@@ -1,12 +1,16 @@
+import type { SqlBoolean } from '@/db/columns';
 import { sql } from '@/db/kysely';
 import { type Page, prepareQuery } from '@/db/queries';
 import type { Database } from '@/db/schema';
-import type { CollectionEntry } from '@/domain/congregation';
+import type { CollectionCounts, CollectionEntry } from '@/domain/congregation';
 import type { Month } from '@/domain/dates';
 import type { Role } from '@/domain/roles';
 import { getSearchTerms } from '@/utils/text';
 
 import { buildRosterCondition } from './members';
+
+// Both queries run again after every tap and keystroke. Each returns its rows as one JSON array,
+// because passing the values to JavaScript one by one takes several times as long as the query.
 
 export interface CollectionFilter {
   month: Month;
@@ -16,24 +20,30 @@ export interface CollectionFilter {
   retainedMemberIds?: readonly string[];
 }
 
+/** The fields from `participated` on are null when there is no report. */
+type EntryTuple = [
+  memberId: string,
+  displayName: string,
+  group: string,
+  role: Role,
+  participated: SqlBoolean | null,
+  studies: number | null,
+  hours: number | null,
+  creditHours: number | null,
+  countedMonth: Month | null,
+];
+
 /** `searchTerms` and `retainedIds` are JSON arrays, so that one statement serves every filter. */
-const selectEntryRows = prepareQuery<
+const selectEntriesJson = prepareQuery<
   Page & Pick<CollectionFilter, 'month' | 'status'> & { searchTerms: string; retainedIds: string }
->()((builder, bind) =>
-  builder
+>()((builder, bind) => {
+  const entries = builder
     .selectFrom('members')
     .leftJoin('memberReports', (join) => join.on('month', '=', bind('month')).onRef('memberId', '=', 'id'))
-    .select([
-      'id',
-      'displayName',
-      'members.group',
-      'participated',
-      'studies',
-      'hours',
-      'creditHours',
-      'countedMonth',
-    ])
-    .select(sql<Role>`coalesce(memberReports.role, members.role)`.as('role'))
+    .select(
+      sql`json_array(id, displayName, members."group", coalesce(memberReports.role, members.role),
+        participated, studies, hours, creditHours, countedMonth)`.as('entry'),
+    )
     .where(buildRosterCondition(bind('month')))
     .where(
       sql<boolean>`(${bind('status')} IN ('all', iif(memberId IS NULL, 'missing', 'received'))
@@ -46,26 +56,31 @@ const selectEntryRows = prepareQuery<
     .orderBy('sortKey')
     .orderBy('id')
     // SQLite recompiles a statement on every execution if its LIMIT is a bare parameter.
-    .limit(sql<number>`+${bind('limit')}`)
-    .offset(bind('offset')),
-);
+    .limit(sql<number>`${bind('limit')} + 0`)
+    .offset(bind('offset'));
+  return builder
+    .selectFrom(entries.as('entries'))
+    .select(sql<string>`'[' || coalesce(group_concat(entry), '') || ']'`.as('json'));
+});
 
 /** Returns the roster of `month` by group and name, each member with their report. */
 export async function selectCollectionEntries(
   database: Database,
-  { month, status, searchQuery, retainedMemberIds = [] }: CollectionFilter,
-  page: Page,
+  { month, status, searchQuery = '', retainedMemberIds = [] }: CollectionFilter,
+  { offset, limit }: Page,
 ): Promise<CollectionEntry[]> {
-  const rows = await selectEntryRows(database, {
-    ...page,
+  const [{ json }] = await selectEntriesJson(database, {
+    offset,
+    limit,
     month,
     status,
-    searchTerms: JSON.stringify(getSearchTerms(searchQuery ?? '')),
+    searchTerms: JSON.stringify(getSearchTerms(searchQuery)),
     retainedIds: JSON.stringify(retainedMemberIds),
   });
-  return rows.map(
-    ({ id, displayName, group, role, participated, studies, hours, creditHours, countedMonth }) => ({
-      memberId: id,
+  const tuples: EntryTuple[] = JSON.parse(json);
+  return tuples.map(
+    ([memberId, displayName, group, role, participated, studies, hours, creditHours, countedMonth]) => ({
+      memberId,
       month,
       displayName,
       group,
@@ -78,15 +93,29 @@ export async function selectCollectionEntries(
   );
 }
 
-export const selectGroupProgress = prepareQuery<{ month: Month }>()((builder, bind) =>
-  builder
-    .selectFrom('derivedRosterCounts as roster')
-    .select([
-      'group',
-      sql<number>`sum(memberCount)`.as('memberCount'),
-      sql<number>`coalesce((SELECT reportCount FROM derivedReceivedCounts AS received
-        WHERE month = ${bind('month')} AND received."group" = roster."group"), 0)`.as('receivedCount'),
-    ])
+const selectProgressJson = prepareQuery<{ month: Month }>()((builder, bind) => {
+  const roster = builder
+    .selectFrom('derivedRosterCounts')
+    .select(['group', sql`sum(memberCount)`.as('memberCount')])
     .where(sql<boolean>`${bind('month')} BETWEEN startMonth AND endMonth`)
-    .groupBy('group'),
-);
+    .groupBy('group');
+  return builder
+    .selectFrom(roster.as('roster'))
+    .leftJoin('derivedReceivedCounts as received', (join) =>
+      join.on('month', '=', bind('month')).onRef('received.group', '=', 'roster.group'),
+    )
+    .select(
+      sql<string>`json_group_array(json_array(roster."group", memberCount, coalesce(reportCount, 0)))`.as(
+        'json',
+      ),
+    );
+});
+
+export async function selectGroupProgress(
+  database: Database,
+  month: Month,
+): Promise<(CollectionCounts & { group: string })[]> {
+  const [{ json }] = await selectProgressJson(database, { month });
+  const tuples: [string, number, number][] = JSON.parse(json);
+  return tuples.map(([group, memberCount, receivedCount]) => ({ group, memberCount, receivedCount }));
+}

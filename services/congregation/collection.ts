@@ -28,7 +28,7 @@ export async function getCollectionProgress(
   { database }: ServiceContext,
   month: Month,
 ): Promise<CollectionProgress> {
-  const groups = await selectGroupProgress(database, { month });
+  const groups = await selectGroupProgress(database, month);
   return {
     month,
     nextOpenMonth: findNextOpenMonth(month, await selectClosedMonths(database, month)),

@@ -40,8 +40,8 @@ function buildCardHtml({ member, status, entries, totals, pioneerProgress }: Mem
     t('congregation.figures.total'),
     t('congregation.exports.monthCount', { count: totals.participatedMonthCount }),
     null,
-    totals.hours || null,
-    totals.creditHours || null,
+    totals.hours,
+    totals.creditHours,
     null,
     null,
   ];

@@ -24,14 +24,15 @@ export async function walkScreens({ app, isFull, captureScreen }) {
   await captureScreen('export');
   await app.tap('Back');
 
-  await app.tap(/^Members:/);
-  await captureScreen('members');
-  await app.tap('Groups');
+  await app.tap(/^Groups/);
   await captureScreen('groups');
   await app.tap(/^Harbour/);
   await captureScreen('group-editor');
   await app.tap('Back');
   await app.tap('Back');
+
+  await app.tap(/^Members:/);
+  await captureScreen('members');
   await app
     .getControl(/Regular pioneer/)
     .nth(isFull ? 1 : 0)
