@@ -15,7 +15,7 @@ import { t } from '@/constants/text';
 import { describeMember, type Member } from '@/domain/congregation';
 import { getSearchTerms, normalizeText } from '@/utils/text';
 
-export interface MemberOption extends Pick<Member, 'id' | 'displayName' | 'group' | 'role'> {
+interface MemberOption extends Pick<Member, 'id' | 'displayName' | 'group' | 'role'> {
   /** Replaces the group and role under the name. */
   subtitle?: string;
 }

@@ -6,7 +6,7 @@ import { getErrorMessage } from '@/services/errors';
 
 import type { ReportEditor } from './useReportEditor';
 
-export type FigureName = 'studies' | 'hours' | 'creditHours';
+type FigureName = 'studies' | 'hours' | 'creditHours';
 
 interface Draft {
   text: string;
@@ -20,21 +20,24 @@ function formatFigure(report: ReportEntry['report'], name: FigureName): string {
 
 /**
  * The state of one figure in a row. Each keystroke is saved, because a row can be recycled, or the app
- * suspended, before its input blurs. Invalid text restores the report as it was at focus, so that
+ * suspended, before its input blurs. Invalid text restores the report from before the edit, so that
  * typing 800 does not leave 80 stored.
  */
 export function useFigureInput(entry: ReportEntry, name: FigureName, editor: ReportEditor) {
   const [draft, setDraft] = useState<Draft | null>(null);
-  const [reportAtFocus, setReportAtFocus] = useState(entry.report);
+  // The entry before the first keystroke since the input received focus.
+  const [initialEntry, setInitialEntry] = useState<ReportEntry | null>(null);
 
   function saveText(text: string) {
+    const initialReport = (initialEntry ?? entry).report;
     const errorMessage = memberReportSchema.shape[name].safeParse(text).error?.issues[0].message;
-    const shouldRestore = errorMessage !== undefined || text === formatFigure(reportAtFocus, name);
+    const shouldRestore = errorMessage !== undefined || text === formatFigure(initialReport, name);
     // Null credit would remove the input that is being typed in.
     const value = name === 'creditHours' ? Number(text) : text;
     const changes = shouldRestore
-      ? reportAtFocus && { participated: reportAtFocus.participated, [name]: reportAtFocus[name] }
+      ? initialReport && { participated: initialReport.participated, [name]: initialReport[name] }
       : { [name]: value };
+    setInitialEntry(initialEntry ?? entry);
     setDraft({ text, errorMessage });
     editor
       .saveChanges(entry, changes)
@@ -50,7 +53,7 @@ export function useFigureInput(entry: ReportEntry, name: FigureName, editor: Rep
       value: draft?.text ?? formatFigure(entry.report, name),
       hasError: draft?.errorMessage !== undefined,
       onChangeText: saveText,
-      onFocus: () => setReportAtFocus(entry.report),
+      onFocus: () => setInitialEntry(null),
       onBlur: () => setDraft((current) => (current?.errorMessage ? current : null)),
     },
   };

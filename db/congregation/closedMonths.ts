@@ -15,7 +15,7 @@ export async function markMonthCorrected(database: Database, month: Month): Prom
   await database.updateTable('closedMonths').set({ hasCorrections: 1 }).where('month', '=', month).execute();
 }
 
-export interface ClosedSummary {
+interface ClosedSummary {
   month: Month;
   figures: SummaryFigures;
   closedAt: string;

@@ -17,7 +17,7 @@ export interface ReportTotals {
 }
 
 /** The sum of one or more reports that shared and have the same group, role and `countedMonth`. */
-export interface ReportSubtotal extends ReportTotals {
+interface ReportSubtotal extends ReportTotals {
   group: string;
   role: Role;
   lateReportCount: number;

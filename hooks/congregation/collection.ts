@@ -6,8 +6,6 @@ import { usePagedServiceQuery, usePlatform, useServiceMutation, useServiceQuery 
 import {
   getCollectionProgress,
   listCollectionEntries,
-  listMonthReports,
-  recordReports,
   removeReport,
   restoreReport,
   shareMissingList,
@@ -16,7 +14,7 @@ import {
 
 import { CONGREGATION_TOPICS } from './topics';
 
-export type CollectionSelection = Pick<CollectionFilter, 'month' | 'status'>;
+type CollectionSelection = Pick<CollectionFilter, 'month' | 'status'>;
 
 /**
  * The collection list and its selection. A member passed to `retainMember` stays listed until the
@@ -58,15 +56,6 @@ export function useCollectionProgress(month: Month) {
   });
 }
 
-export function useMonthReports(month: Month) {
-  return useServiceQuery({
-    queryKey: ['memberReports', month],
-    topics: ['memberReports'],
-    read: (context) => listMonthReports(context, month),
-  });
-}
-
-export const useRecordReports = () => useServiceMutation(recordReports);
 export const useUpdateReport = () => useServiceMutation(updateReport);
 export const useRemoveReport = () => useServiceMutation(removeReport);
 export const useRestoreReport = () => useServiceMutation(restoreReport);
