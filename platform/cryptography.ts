@@ -20,6 +20,8 @@ export interface Decryptor {
 export interface Cryptography {
   createUuid(): string;
   getRandomBytes(byteCount: number): Promise<Uint8Array>;
+  /** Native on the phone, because a JavaScript loop over megabytes would block Hermes. */
+  encodeBase64(bytes: Uint8Array): string;
   /** Returns 32 bytes of PBKDF2-SHA256. */
   deriveKey(passphrase: Uint8Array, salt: Uint8Array, iterationCount: number): Promise<Uint8Array>;
   createEncryptor(parameters: CipherParameters): Encryptor;

@@ -31,6 +31,14 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
+/** Returns a key whose byte order ignores case and accents and puts 2 before 10, for an SQL index. */
+export function toNaturalSortKey(text: string): string {
+  return normalizeText(text).replace(
+    /0*(\d+)/g,
+    (_, digits: string) => String(digits.length).padStart(3, '0') + digits,
+  );
+}
+
 export function getSearchTerms(query: string): string[] {
   return normalizeText(query).split(' ').filter(Boolean);
 }

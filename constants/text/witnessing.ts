@@ -1,1 +1,39 @@
-export const witnessing = {} as const;
+export const witnessing = {
+  add: 'Add a point',
+  search: 'Search by name, place or person',
+  kinds: { place: 'Place', cart: 'Cart' },
+  empty: {
+    title: 'Plan your public witnessing',
+    message: 'Add a place or a literature cart, with its weekly times and who will be there.',
+  },
+  noMatch: { title: 'No point matches', message: 'Try part of its name, its place or a person’s name.' },
+  fields: {
+    kind: 'Kind',
+    name: 'Name',
+    placeText: 'Where it is',
+    coordinates: 'Coordinates (optional)',
+  },
+  slots: {
+    title: 'Weekly slots',
+    empty: 'No weekly slots yet',
+    numbered: 'Slot {{position, number}}',
+    add: 'Add a slot',
+    remove: 'Remove slot {{position, number}}',
+    weekday: 'Day',
+    startTime: 'Starts',
+    endTime: 'Ends',
+    assignee: 'Assigned to',
+    unassigned: 'Not assigned yet',
+    timeRange: '{{start}} – {{end}}',
+    endOrder: 'A slot must end after it starts.',
+    limit: 'A point holds up to {{max, number}} slots.',
+  },
+  editor: {
+    newTitle: 'New point',
+    editTitle: 'Edit point',
+    saved: 'Point saved',
+    delete: 'Delete point',
+    deleteTitle: 'Delete {{name}}?',
+    deleteMessage: 'Its weekly slots will be deleted too. This cannot be undone.',
+  },
+} as const;

@@ -33,6 +33,7 @@ function createGcmStream({ key, nonce, associatedData }: CipherParameters, direc
 export const cryptography: Cryptography = {
   createUuid: () => crypto.randomUUID(),
   getRandomBytes: async (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
+  encodeBase64: (bytes) => bytes.toBase64(),
   async deriveKey(passphrase, salt, iterations) {
     const baseKey = await crypto.subtle.importKey('raw', passphrase.slice(), 'PBKDF2', false, ['deriveBits']);
     return new Uint8Array(

@@ -10,6 +10,7 @@ export interface DevState {
   clockOffsetMs: number;
   isOnline: boolean;
   isDiskFull: boolean;
+  hasPhotoAccess: boolean;
   hasFirebaseSettings: boolean;
   backupStoreMode: StoreMode;
   /** The delay before each request while `backupStoreMode` is `slow`. */
@@ -24,6 +25,7 @@ let state: DevState = {
   clockOffsetMs: 0,
   isOnline: true,
   isDiskFull: false,
+  hasPhotoAccess: true,
   hasFirebaseSettings: true,
   backupStoreMode: 'normal',
   backupStoreDelayMs: 3000,

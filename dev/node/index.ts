@@ -9,7 +9,7 @@ import type { AppState } from '@/platform/device';
 import type { FilePath } from '@/platform/files';
 import type { KeyValueStore } from '@/platform/keyValueStore';
 import type { NotificationPermission, ScheduledNotification } from '@/platform/notifications';
-import type { PickedDocument } from '@/platform/pickers';
+import type { PickedDocument, PickedPhoto } from '@/platform/pickers';
 import type { AuthenticationResult, EnrolledLevel } from '@/platform/security';
 import { createEmitter } from '@/utils/emitter';
 
@@ -38,6 +38,7 @@ function createDevice() {
     scheduledNotifications: new Map<string, ScheduledNotification>(),
     notificationTaps: createEmitter<string>(),
     pickedDocument: null as PickedDocument | null,
+    pickedPhotos: [] as PickedPhoto[] | 'denied',
     secrets: new Map<string, string>(),
     preferences: new Map<string, string>(),
     shares: [] as { text?: string; path?: FilePath; mimeType?: string; html?: string }[],
@@ -82,6 +83,7 @@ export function createNodePlatform(rootDirectory: string) {
     cryptography: {
       createUuid: () => crypto.randomUUID(),
       getRandomBytes: async (byteCount) => new Uint8Array(crypto.randomBytes(byteCount)),
+      encodeBase64: (bytes) => Buffer.from(bytes).toString('base64'),
       ...createCipherAdapter<Uint8Array>(crypto, (bytes) => bytes),
     },
     files: createFileStore(rootDirectory),
@@ -102,7 +104,11 @@ export function createNodePlatform(rootDirectory: string) {
       clearAll: async () => device.scheduledNotifications.clear(),
       subscribeToTaps: device.notificationTaps.subscribe,
     },
-    pickers: { pickDocument: async () => device.pickedDocument, DateTimeInput: ({ children }) => children },
+    pickers: {
+      pickDocument: async () => device.pickedDocument,
+      pickPhotos: async () => device.pickedPhotos,
+      DateTimeInput: ({ children }) => children,
+    },
     preferences: createMemoryStore(device.preferences),
     screenCover: { enableProtection: async () => recordEvent('enableProtection') },
     secrets: createMemoryStore(device.secrets),

@@ -14,6 +14,7 @@ const STATE_OPTIONS: { [Key in keyof DevState]?: { label: string; values: DevSta
   isDiskFull: { label: 'Disk full', values: [false, true] },
   enrolledLevel: { label: 'Screen lock', values: ['biometric', 'passcode', 'none'] },
   notificationPermission: { label: 'Notifications', values: ['undetermined', 'granted', 'denied'] },
+  hasPhotoAccess: { label: 'Photo access', values: [true, false] },
   hasFirebaseSettings: { label: 'Firebase settings', values: [true, false] },
   backupStoreMode: {
     label: 'Backup server',

@@ -6,6 +6,7 @@ import type { Pickers } from '@/platform/pickers';
 
 import { DateTimeInput } from './DateTimeInput';
 import { toByteSource } from './files';
+import { pickPhotos } from './photoPicker';
 
 export const pickers: Pickers = {
   async pickDocument() {
@@ -22,5 +23,6 @@ export const pickers: Pickers = {
       },
     };
   },
+  pickPhotos,
   DateTimeInput,
 };
