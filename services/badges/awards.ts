@@ -77,10 +77,12 @@ export function createBadgeUpdater(context: ServiceContext) {
 export function watchBadges(context: ServiceContext, onEarned: (badges: AwardedBadge[]) => void): () => void {
   const updateBadges = createBadgeUpdater(context);
   let queueTail = Promise.resolve();
+  // Follows the latest write, because an update in progress also sees the writes that commit during it.
+  let isSilent = true;
 
   function enqueueUpdate(topics: readonly DataTopic[]) {
     if (!topics.some((topic) => BADGE_INPUT_TOPICS.includes(topic))) return;
-    const isSilent = DATA_TOPICS.every((topic) => topics.includes(topic));
+    isSilent = DATA_TOPICS.every((topic) => topics.includes(topic));
     queueTail = queueTail.then(async () => {
       // Badges derive from the records, so the next update awards what a failed one missed.
       const badges = await updateBadges(topics).catch(() => []);

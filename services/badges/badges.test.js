@@ -147,3 +147,11 @@ test('watchBadges awards silently at launch and after a restore, and reports the
   stopWatching();
   expect(handleEarned.mock.calls).toMatchObject([[[{ code: 'day_streak' }, { code: 'goal_met' }]]]);
 });
+
+test('watchBadges reports the badge of a save that commits during the launch update', async () => {
+  const handleEarned = jest.fn();
+  const stopWatching = watchBadges(context, handleEarned);
+  await Promise.all([waitForBadgeChange(), logMinutes('2027-01-07')]);
+  stopWatching();
+  expect(handleEarned.mock.calls).toMatchObject([[[{ code: 'first_log' }]]]);
+});
