@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
 import { ListCard, ListRow } from '@/components/ui';
 import { t } from '@/constants/text';
@@ -16,11 +17,13 @@ export function LatestBadgeCard() {
     <ListCard>
       <ListRow
         leading={
-          <BadgeArt
-            definition={badge?.definition ?? BADGE_DEFINITIONS[0]}
-            size={52}
-            isEarned={badge !== null}
-          />
+          <View style={styles.art}>
+            <BadgeArt
+              definition={badge?.definition ?? BADGE_DEFINITIONS[0]}
+              size={52}
+              isEarned={badge !== null}
+            />
+          </View>
         }
         title={badge ? formatBadgeName(badge.definition) : t('badges.latest.emptyTitle')}
         subtitle={
@@ -33,3 +36,6 @@ export function LatestBadgeCard() {
     </ListCard>
   );
 }
+
+// The art occupies the width of an icon badge, so the text aligns with the neighbouring cards.
+const styles = StyleSheet.create({ art: { marginHorizontal: -6 } });

@@ -12,7 +12,7 @@ export interface EmblemLayer {
   transform?: string;
 }
 
-export interface FamilyArt {
+interface FamilyArt {
   framePath: string;
   enamel: BadgePalette['enamel'];
   emblem: EmblemLayer[];

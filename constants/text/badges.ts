@@ -58,12 +58,6 @@ export const badges = {
     count: '{{value, number}} of {{target, number}}',
     percentage: '{{value, number}}% there',
   },
-  metrics: {
-    hours: 'Hours',
-    studies: 'Bible studies',
-    return_visits: 'Return visits',
-    placements: 'Placements',
-  },
   streaks: {
     title: 'Streaks',
     units: {

@@ -1,5 +1,6 @@
 import { t } from '@/constants/text';
-import { formatDay, formatMonth, formatYear } from '@/domain/dates';
+import { formatDay } from '@/domain/dates';
+import { formatPeriod } from '@/domain/goals';
 import { joinDetails } from '@/utils/text';
 
 import type { BadgeDefinition } from './definitions';
@@ -26,8 +27,5 @@ export function formatBadgeStatus({ definition, awards, progress }: BadgeStatus)
 }
 
 export function formatMetGoalPeriod({ metric, period, startMonth }: MetGoalPeriod): string {
-  return joinDetails([
-    t(`badges.metrics.${metric}`),
-    period === 'month' ? formatMonth(startMonth) : formatYear(startMonth),
-  ]);
+  return joinDetails([t(`goals.metrics.${metric}`), formatPeriod(period, startMonth)]);
 }

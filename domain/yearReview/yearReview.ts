@@ -33,7 +33,7 @@ export interface YearReview {
 }
 
 /** For `hours` this is field and credit minutes, uncapped, as the bars show them. */
-export function getReviewValue(totals: ReviewTotals, metric: ReviewMetric): number {
+function getReviewValue(totals: ReviewTotals, metric: ReviewMetric): number {
   return metric === 'hours' ? totals.fieldMinutes + totals.creditMinutes : totals[metric];
 }
 

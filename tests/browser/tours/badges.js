@@ -4,10 +4,12 @@ export async function walkScreens({ app, isFull, captureScreen }) {
     await app.getControl(/^Well done!/, 'group').waitFor();
     await captureScreen('celebration');
   }
-  await app.tap(/Latest badge/);
+  await app.tap('Goals', 'tab');
+  await app.getControl('All badges').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen('streaks');
+  await app.tap('All badges');
+  await app.getControl(/^4 weeks in a row:/).scrollIntoViewIfNeeded();
   await captureScreen('collection');
-  await app.getControl(/^1,000 return visits:/).scrollIntoViewIfNeeded();
-  await captureScreen('tiers');
   await app.tap(/^24 goals in a row:/);
   await captureScreen('unearned');
   await app.tap('Close');
