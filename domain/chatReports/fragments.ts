@@ -118,6 +118,9 @@ export function listFragments(lines: string[], context: ParseContext): Fragment[
       const subject: Subject | null = reporterName
         ? { ...context.memberIndex.matchName(reporterName), position: 'introduced' }
         : null;
+      // Without a name, a report that follows a comment may be a quotation inside that comment.
+      const canBeQuotation: boolean = origin === 'afterComment' && !subject;
+      statement.isUncertain ||= canBeQuotation;
       endLineIndex = startLineIndex + report.lineCount;
       fragments.push({
         startLineIndex,
@@ -127,7 +130,7 @@ export function listFragments(lines: string[], context: ParseContext): Fragment[
         isFirstPerson: false,
         origin: 'sheaf',
       });
-      origin = report.hasComment ? 'afterComment' : 'typed';
+      origin = report.hasComment || canBeQuotation ? 'afterComment' : 'typed';
       continue;
     }
     // A form may put each value on the line after its label.

@@ -78,6 +78,7 @@ test.each([
   [`${FROM_PETER}Shared. I will aux in October`, ['peter ? 0 -']],
   // Figures
   ['Ana Reis Sept 52 2', ['anaReis 2026-09 ?']],
+  ['Ana Reis Aug 47 2\nAna Reis Sept 50 hrs', ['anaReis 2026-08 ?', 'anaReis 2026-09 0 50']],
   ['Ana Reis Sept 50-60 hours', ['anaReis 2026-09 ?']],
   ['Ana Reis Sept 50 hours, 52 hours', ['anaReis 2026-09 ?']],
   ['Ana Reis Sept 2 more hours', ['anaReis 2026-09 ?']],

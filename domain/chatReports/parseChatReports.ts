@@ -119,8 +119,11 @@ function parseMessage(message: ChatMessage, context: ParseContext): ChatReport[]
   const reportedMembers = new Set(
     segments.flatMap(({ subject, hasData }) => (hasData && subject?.members) || []),
   );
-  const isTitle = ({ subject, hasData }: Segment) =>
-    !hasData && subject?.members.length === 1 && reportedMembers.has(subject.members[0]);
+  const isTitle = ({ subject, hasData, fragments }: Segment) =>
+    !hasData &&
+    fragments.every(({ origin, statement }) => origin !== 'sheaf' && statement.unpairedTerms.length === 0) &&
+    subject?.members.length === 1 &&
+    reportedMembers.has(subject.members[0]);
 
   return segments
     .filter((segment) => !isTitle(segment))

@@ -43,7 +43,7 @@ const commentLineArbitrary = fc.oneof(
     'Away in May, 3 studies paused',
     'Worked with April May for 4 hours',
     'Ana Reis 5 hours',
-    'Ministry report: March 2026',
+    'Ministry report: March 2019',
   ),
 );
 const reportArbitrary = fc.record({
@@ -59,7 +59,11 @@ const reportArbitrary = fc.record({
       returnVisits: fc.oneof(fc.constant(0), fc.nat(9999)),
       placements: countArbitrary,
       videos: countArbitrary,
-      comment: fc.array(commentLineArbitrary, { maxLength: 5 }).map((lines) => lines.join('\n').trim()),
+      comment: fc
+        .array(commentLineArbitrary, { maxLength: 5 })
+        .map((lines) => lines.join('\n').trim())
+        // A title with a name line under it is identical to the next person's report, and is read as one.
+        .filter((comment) => !comment.includes('2019\nName:')),
     })
     .map((figures) => ({
       ...figures,

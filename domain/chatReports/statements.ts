@@ -31,6 +31,7 @@ export interface Statement {
 }
 
 export function mergeStatements(statements: Statement[]): Statement {
+  if (statements.length === 1) return statements[0];
   return {
     figures: statements.flatMap(({ figures }) => figures),
     participationValues: statements.flatMap(({ participationValues }) => participationValues),
@@ -110,7 +111,7 @@ function readSentence(words: string[], currentMonth: Month): Statement[] {
     isTentative ||
     (statement.figures.length > 0 && words.some((word) => QUALIFIER_WORDS.has(word))) ||
     months.some(({ month, hasYear }) => !hasYear && month < addMonths(currentMonth, -MAX_IMPLIED_MONTH_AGE));
-  return [{ ...statement, months: months.map(({ month }) => month), isUncertain }];
+  return [{ ...statement, months: [...new Set(months.map(({ month }) => month))], isUncertain }];
 }
 
 export function readStatement(words: string[], currentMonth: Month): Statement {
