@@ -103,6 +103,7 @@ function listBestReadings(terms: Term[]): Reading[] {
 /** Reads a clause such as "52 hours 2 studies" or "hours 52 studies 2". */
 export function readFigures(words: string[]): Reading & { isAmbiguous: boolean } {
   const terms = listTerms(words);
+  if (terms.every((term) => term === null)) return { figures: [], unpairedTerms: [], isAmbiguous: false };
   const readings = listBestReadings(terms.slice(0, MAX_TERM_COUNT));
   const isAmbiguous =
     terms.length > MAX_TERM_COUNT ||

@@ -130,7 +130,7 @@ function parseMessage(message: ChatMessage, context: ParseContext): ChatReport[]
     .map((segment) => {
       const { fragments, subject } = segment;
       const statement = combineSegment(segment);
-      const { isUncertain, ...figures } = resolveFigures(statement);
+      const { participated, studies, hours, creditHours, isUncertain } = resolveFigures(statement);
       const confidence = getConfidence(segment, statement, isUncertain);
       const member = identifyMember(segment, senderMatch, isList);
       const candidates = [senderMatch, subject].flatMap(
@@ -141,7 +141,10 @@ function parseMessage(message: ChatMessage, context: ParseContext): ChatReport[]
         .join('\n');
       const [month, otherMonth] = statement.months;
       return {
-        ...figures,
+        participated,
+        studies,
+        hours,
+        creditHours,
         sourceText: joinDetails(
           [(confidence === 'none' || message.sender !== member?.displayName) && message.sender, body],
           ': ',
@@ -149,7 +152,7 @@ function parseMessage(message: ChatMessage, context: ParseContext): ChatReport[]
         memberId: member?.id ?? null,
         candidateIds: [...new Set(candidates.map(({ id }) => id))].slice(0, MAX_CANDIDATE_COUNT),
         month: month && !otherMonth && month <= context.currentMonth ? month : null,
-        ...(statement.isAuxiliary && { role: 'auxiliary_pioneer' as const }),
+        role: statement.isAuxiliary ? 'auxiliary_pioneer' : undefined,
         confidence,
       };
     });

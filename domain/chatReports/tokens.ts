@@ -12,7 +12,7 @@ const TOKEN_PATTERN =
   /20\d\d-\d\d(?:-\d\d)?|\d\d?-20\d\d|\d\d?(?:st|nd|rd|th)\b|\d{1,3}h\d\d\b(?! ?m)|\d{1,3},\d\d?(?= ?h)|\d+(?:[:./]\d+)*|\p{L}[\p{L}\p{M}]*(?:['’]\p{L}[\p{L}\p{M}]*)*|[,;.!?:/|()–—✅✔✓☑❌✖]|-(?=\s|$)/giu;
 
 function normalizeToken(source: string): string {
-  if (/^[a-z\d]+$/i.test(source)) return source.toLowerCase();
+  if (/^[a-z\d,;.!?:/|-]+$/i.test(source)) return source.toLowerCase();
   if ('()–—'.includes(source)) return '-';
   const text = normalizeText(source);
   return /^(i|we|he|she)'ll$/.test(text) ? 'will' : text.replace(/'s$|'/g, '');
