@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { RestoreBackupRow } from '@/components/backup/RestoreRows';
 import { LockQuestion } from '@/components/lock/LockQuestion';
 import { ROLE_OPTIONS } from '@/components/reports/roleOptions';
 import { ModuleSelector } from '@/components/settings/ModuleSelector';
@@ -9,6 +10,7 @@ import {
   Button,
   Choices,
   HeroCard,
+  ListCard,
   Row,
   Screen,
   SectionTitle,
@@ -47,6 +49,9 @@ export function OnboardingScreen() {
         </Row>
         <AppText color="onHeaderSecondary">{t('lock.onboarding.deviceOnly')}</AppText>
       </HeroCard>
+      <ListCard>
+        <RestoreBackupRow subtitle={t('backup.restore.onboardingHint')} />
+      </ListCard>
       <LockQuestion />
       <SectionTitle title={t('settings.onboarding.role')} />
       <Choices

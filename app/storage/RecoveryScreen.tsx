@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { RestoreBackupRow } from '@/components/backup/RestoreRows';
 import { FaultExplanation } from '@/components/storage/FaultExplanation';
 import { RECOVERY_OPTIONS } from '@/components/storage/recoveryOptions';
 import { useConfirmedDeletion } from '@/components/storage/useConfirmedDeletion';
@@ -38,6 +39,7 @@ export function RecoveryScreen({ fault }: { fault: StorageFault }) {
             title={t(retryLabelKey ? 'storage.recovery.otherOptions' : 'storage.recovery.options')}
           />
           <ListCard>
+            <RestoreBackupRow />
             <ListRow
               icon="trash"
               tone="danger"

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 
 import { createQueryClient, invalidateTopics, ServicesContext } from '@/hooks/core';
+import { startChangeTracking } from '@/services/backup/status';
 import type { ServiceContext } from '@/services/context';
 
 export function ServicesProvider({ context, children }: PropsWithChildren<{ context: ServiceContext }>) {
@@ -14,6 +15,8 @@ export function ServicesProvider({ context, children }: PropsWithChildren<{ cont
       queryClient.clear();
     };
   }, [context, queryClient]);
+
+  useEffect(() => startChangeTracking(context), [context]);
 
   return (
     <ServicesContext value={context}>

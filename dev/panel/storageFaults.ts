@@ -60,6 +60,9 @@ export function injectStorageFaults(platform: Platform): void {
     ...sql,
     async openEncrypted(databaseName, keyHex) {
       const fault = getStorageFault();
+      // A fault belongs to the live database, so a restore can still create its staging database.
+      if (fault && !(await secrets.getItem(KEY_RECORD_NAME))?.includes(databaseName))
+        return sql.openEncrypted(databaseName, keyHex);
       if (fault && OPEN_ERRORS[fault]) throw OPEN_ERRORS[fault];
       return injectStatementFaults(await sql.openEncrypted(databaseName, keyHex));
     },

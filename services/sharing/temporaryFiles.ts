@@ -3,9 +3,13 @@ import type { FilePath } from '@/platform/files';
 
 const SHARED_DIRECTORY = 'cache/shared';
 
-/** Sheaf's own directory, then those of the Expo modules that write plaintext copies. */
+/** Holds encrypted archives while they are uploaded or restored. */
+export const ARCHIVE_DIRECTORY = 'cache/archives';
+
+/** Sheaf's own directories, then those of the Expo modules that write plaintext copies. */
 const TEMPORARY_DIRECTORIES: FilePath[] = [
   SHARED_DIRECTORY,
+  ARCHIVE_DIRECTORY,
   'cache/DocumentPicker',
   'cache/ImagePicker',
   'cache/ImageManipulator',

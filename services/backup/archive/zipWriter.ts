@@ -1,0 +1,38 @@
+import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+
+export type WriteBytes = (bytes: Uint8Array) => Promise<void>;
+
+/** Adds backpressure to fflate's `Zip`: each call resolves once its output has reached `writeOutput`. */
+export function createZipWriter(writeOutput: WriteBytes) {
+  const pendingChunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    if (chunk.length > 0) pendingChunks.push(chunk);
+  });
+
+  async function flushOutput(): Promise<void> {
+    for (const chunk of pendingChunks.splice(0)) await writeOutput(chunk);
+  }
+
+  return {
+    async addEntry(
+      name: string,
+      method: 'deflate' | 'store',
+      writeContent: (write: WriteBytes) => Promise<void>,
+    ): Promise<void> {
+      // Deflate runs in JavaScript, so it uses the fastest level.
+      const entry = method === 'deflate' ? new ZipDeflate(name, { level: 1 }) : new ZipPassThrough(name);
+      zip.add(entry);
+      await writeContent((bytes) => {
+        entry.push(bytes);
+        return flushOutput();
+      });
+      entry.push(new Uint8Array(0), true);
+      await flushOutput();
+    },
+    finalize(): Promise<void> {
+      zip.end();
+      return flushOutput();
+    },
+  };
+}

@@ -1,0 +1,8 @@
+// Home imports ./status directly, which keeps the archive code off the start-up path.
+export * from './account';
+export * from './archiveSources';
+export * from './compareRowCounts';
+export * from './createBackup';
+export * from './describeError';
+export type { BackupProgress, TaskOptions } from './progress';
+export * from './restoreArchive';
