@@ -1,6 +1,26 @@
-import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { Zip, ZipDeflate, type ZipInputFile } from 'fflate';
+
+import { updateCrc32 } from './crc32';
 
 export type WriteBytes = (bytes: Uint8Array) => Promise<void>;
+
+interface StreamedEntry extends ZipInputFile {
+  push(chunk: Uint8Array, isFinal: boolean): void;
+}
+
+function createStoredEntry(filename: string): StreamedEntry {
+  return {
+    filename,
+    compression: 0,
+    size: 0,
+    crc: 0,
+    push(chunk, isFinal) {
+      this.size += chunk.length;
+      this.crc = updateCrc32(this.crc, chunk);
+      this.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, isFinal);
+    },
+  };
+}
 
 /** Adds backpressure to fflate's `Zip`: each call resolves once its output has reached `writeOutput`. */
 export function createZipWriter(writeOutput: WriteBytes) {
@@ -21,10 +41,10 @@ export function createZipWriter(writeOutput: WriteBytes) {
       writeContent: (write: WriteBytes) => Promise<void>,
     ): Promise<void> {
       // Deflate runs in JavaScript, so it uses the fastest level.
-      const entry = method === 'deflate' ? new ZipDeflate(name, { level: 1 }) : new ZipPassThrough(name);
+      const entry = method === 'deflate' ? new ZipDeflate(name, { level: 1 }) : createStoredEntry(name);
       zip.add(entry);
       await writeContent((bytes) => {
-        entry.push(bytes);
+        entry.push(bytes, false);
         return flushOutput();
       });
       entry.push(new Uint8Array(0), true);

@@ -1,0 +1,183 @@
+import { saveEntry } from '@/services/activity';
+import { getLockController } from '@/services/lock';
+import { completeOnboarding } from '@/services/settings';
+import { saveReturnVisit } from '@/services/visits';
+import {
+  createArchive,
+  createBackupContext,
+  dumpData,
+  PASSPHRASE,
+  restoreBytes,
+} from '@/tests/support/backup';
+
+import { backUpToAccount, backUpToFile, compareRowCounts, downloadArchive, sendAccountRequest } from '.';
+import { getBackupStatus, startChangeTracking } from './status';
+
+const INPUT = { passphrase: PASSPHRASE, confirmation: PASSPHRASE };
+const MARKER = 'PLAINTEXT-MARKER';
+
+let context, device, platform;
+
+beforeEach(async () => {
+  context = await createBackupContext(MARKER);
+  ({ device, platform } = context);
+  await platform.backup.account.createAccount('ana@example.com', 'sign-in password');
+});
+
+const saveFile = (isSaved = true, input = INPUT) =>
+  backUpToFile(context, input, { confirmSaved: async () => isSaved });
+const readStatus = async (currentDate = '2027-01-15', statusContext = context) => {
+  // Change tracking writes after the change itself has resolved.
+  await new Promise(setImmediate);
+  return getBackupStatus(statusContext, currentDate);
+};
+
+test('an uploaded archive has no plaintext, restores after download, and leaves no scratch file', async () => {
+  await backUpToAccount(context, INPUT, {});
+  const [record] = await platform.backup.store.list();
+  const download = await downloadArchive(platform, record.fileHandle);
+  const archive = Buffer.from(await download.read(0, record.sizeBytes));
+  await download.dispose();
+  expect([MARKER, PASSPHRASE, 'tables/'].filter((text) => archive.includes(text))).toEqual([]);
+  expect(await platform.files.listDirectory('cache/archives')).toEqual([]);
+
+  const target = await createBackupContext();
+  await restoreBytes(target, archive);
+  expect(await dumpData(target)).toEqual(await dumpData(context));
+  expect((await readStatus()).lastBackupAt).toBe(device.currentTime.toISOString());
+});
+
+test('a failed upload waits for the user and retries without encrypting again', async () => {
+  const deriveSpy = jest.spyOn(platform.cryptography, 'deriveKey');
+  const nextModes = ['refuse401', 'refuse500', 'normal'];
+  const errorCodes = [];
+  device.backupStoreMode = 'offline';
+  await backUpToAccount(context, INPUT, {
+    async waitForUser({ error }) {
+      errorCodes.push(error.code);
+      expect((await readStatus()).lastBackupAt).toBeNull();
+      device.backupStoreMode = nextModes.shift();
+    },
+  });
+  expect(errorCodes).toEqual(['offline', 'unauthorised', 'server']);
+  expect(deriveSpy).toHaveBeenCalledTimes(1);
+  expect(await platform.backup.store.list()).toHaveLength(1);
+});
+
+test('a full account loses its oldest archive only after the user agrees', async () => {
+  for (let dayOfMonth = 10; dayOfMonth < 20; dayOfMonth++) {
+    device.currentTime = new Date(`2027-02-${dayOfMonth}T10:00`);
+    await backUpToAccount(context, INPUT, {});
+  }
+  const records = await platform.backup.store.list();
+  device.currentTime = new Date('2027-03-01T10:00');
+  const waitForUser = jest.fn().mockRejectedValueOnce(new Error('declined'));
+  await expect(backUpToAccount(context, INPUT, { waitForUser })).rejects.toThrow('declined');
+  expect(await platform.backup.store.list()).toEqual(records);
+
+  await backUpToAccount(context, INPUT, { waitForUser });
+  expect(waitForUser.mock.lastCall[0].recordToDelete).toEqual(records[9]);
+  expect((await platform.backup.store.list()).slice(1)).toEqual(records.slice(0, 9));
+});
+
+test.each(['encrypting', 'uploading', 'downloading'])(
+  'a cancel while %s leaves nothing behind',
+  async (abortStep) => {
+    await backUpToAccount(context, INPUT, {});
+    const records = await platform.backup.store.list();
+    const controller = new AbortController();
+    const options = {
+      signal: controller.signal,
+      onProgress: ({ step, ratio }) =>
+        step === abortStep && (ratio > 0 || step === 'uploading') && controller.abort(),
+    };
+    const task =
+      abortStep === 'downloading'
+        ? downloadArchive(platform, records[0].fileHandle, options)
+        : backUpToAccount(context, INPUT, options);
+    await expect(task).rejects.toMatchObject({ code: 'cancelled' });
+    expect(await platform.backup.store.list()).toEqual(records);
+    expect(await platform.files.listDirectory('cache/archives')).toEqual([]);
+  },
+);
+
+test('a file counts as a backup only when the user says that it was saved', async () => {
+  expect(await saveFile(false)).toBe(false);
+  expect(device.shares[0].path).toMatch(/\/Sheaf-backup-2027-01-15\.sheaf$/);
+  expect((await readStatus()).lastBackupAt).toBeNull();
+  expect(await saveFile(true)).toBe(true);
+  expect((await readStatus()).lastBackupAt).toBe(device.currentTime.toISOString());
+});
+
+test('invalid passphrases and account refusals name their field', async () => {
+  await expect(
+    saveFile(true, { passphrase: '🌾'.repeat(7), confirmation: '🌾'.repeat(7) }),
+  ).rejects.toMatchObject({
+    fieldName: 'passphrase',
+  });
+  await expect(saveFile(true, { ...INPUT, confirmation: 'other' })).rejects.toMatchObject({
+    fieldName: 'confirmation',
+  });
+  await expect(
+    sendAccountRequest(platform, (account) => account.createAccount('ana@example.com', 'other password')),
+  ).rejects.toMatchObject({ fieldName: 'email' });
+});
+
+test('with the lock on, a backup and a restore each need a successful prompt', async () => {
+  await getLockController(platform).saveSetting(true);
+  device.authenticationResults = ['failed', 'cancelled', 'failed'];
+  await expect(saveFile()).rejects.toMatchObject({ code: 'identityNotConfirmed' });
+  await expect(backUpToAccount(context, INPUT, {})).rejects.toMatchObject({ code: 'identityNotConfirmed' });
+  expect([device.shares, await platform.backup.store.list()]).toEqual([[], []]);
+
+  const expectedData = await dumpData(context);
+  const previews = [];
+  await restoreBytes(context, await createArchive(await createBackupContext()), {
+    async waitForUser(preview) {
+      previews.push(preview);
+      expect(await dumpData(context)).toEqual(expectedData);
+    },
+  });
+  expect(previews.map((preview) => preview.hasIdentityCheckFailed)).toEqual([false, true]);
+  expect(compareRowCounts(previews[0].archiveRowCounts, previews[0].deviceRowCounts)).toEqual(
+    ['activityEntries', 'returnVisits', 'images'].map((category) => ({
+      category,
+      archiveCount: 0,
+      deviceCount: 1,
+    })),
+  );
+  expect((await dumpData(context)).returnVisits).toEqual([]);
+});
+
+test('the first backup is due after a week of activity or other records, and never without records', async () => {
+  expect((await readStatus('2027-01-20')).isDue).toBe(false);
+  expect((await readStatus('2027-01-21')).isDue).toBe(true);
+
+  const emptyContext = await createBackupContext();
+  startChangeTracking(emptyContext);
+  await completeOnboarding(emptyContext, { role: 'publisher', mode: 'simple', modules: ['activity'] });
+  expect((await readStatus('2028-01-01', emptyContext)).isDue).toBe(false);
+  await saveReturnVisit(emptyContext, { label: 'Ben' });
+  expect((await readStatus('2027-01-21', emptyContext)).isDue).toBe(false);
+  expect((await readStatus('2027-01-22', emptyContext)).isDue).toBe(true);
+});
+
+test('a later backup is due when records have changed and the last one is over 30 days old', async () => {
+  startChangeTracking(context);
+  await saveFile();
+  const archive = await createArchive(context);
+  context.changes.emit(['biblePosition']);
+  expect((await readStatus('2028-01-01')).isDue).toBe(false);
+  await saveEntry(context, { date: '2027-01-15', hours: 1, minutes: 0 });
+  expect((await readStatus('2027-02-14')).isDue).toBe(false);
+  expect((await readStatus('2027-02-15')).isDue).toBe(true);
+  await restoreBytes(context, archive);
+  expect((await readStatus('2028-01-01')).isDue).toBe(false);
+});
+
+test('a change made before a backup completes still counts as not backed up', async () => {
+  await backUpToFile(context, INPUT, {
+    confirmSaved: () => saveReturnVisit(context, { label: 'Ben' }).then(() => true),
+  });
+  expect((await readStatus()).firstChangeDate).toBe('2027-01-15');
+});
