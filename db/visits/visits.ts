@@ -1,4 +1,4 @@
-import { type Row, toSqlBoolean } from '@/db/columns';
+import { type Row, type SqlBoolean, toSqlBoolean } from '@/db/columns';
 import { sql } from '@/db/kysely';
 import { type Page, prepareQuery } from '@/db/queries';
 import type { Database } from '@/db/schema';
@@ -11,8 +11,10 @@ function toVisit(row: Row<Visit>): Visit {
   return { ...row, isStudy: row.isStudy === 1 };
 }
 
+type VisitFields = Omit<Visit, 'isStudy'> & { isEntryOnly: SqlBoolean };
+
 /** Copies `isStudy` from the person. */
-export const insertVisit = prepareQuery<Omit<Visit, 'isStudy'>>()((builder, bind) =>
+export const insertVisit = prepareQuery<VisitFields>()((builder, bind) =>
   builder.insertInto('visits').values({
     id: bind('id'),
     returnVisitId: bind('returnVisitId'),
@@ -20,6 +22,7 @@ export const insertVisit = prepareQuery<Omit<Visit, 'isStudy'>>()((builder, bind
     outcome: bind('outcome'),
     note: bind('note'),
     entryId: bind('entryId'),
+    isEntryOnly: bind('isEntryOnly'),
     isStudy: builder.selectFrom('returnVisits').select('isStudy').where('id', '=', bind('returnVisitId')),
   }),
 );
@@ -27,7 +30,7 @@ export const insertVisit = prepareQuery<Omit<Visit, 'isStudy'>>()((builder, bind
 export async function updateVisit(
   database: Database,
   visitId: string,
-  changes: Partial<Pick<Visit, 'date' | 'outcome' | 'note' | 'entryId'>>,
+  changes: Partial<Omit<VisitFields, 'id' | 'returnVisitId'>>,
 ): Promise<void> {
   await database.updateTable('visits').set(changes).where('id', '=', visitId).execute();
 }
@@ -58,7 +61,7 @@ export async function selectVisitHistory(
   return rows.map(toVisit);
 }
 
-export interface NamedVisit extends Omit<Visit, 'isStudy'> {
+export interface NamedVisit extends VisitFields {
   label: string;
 }
 
@@ -66,7 +69,7 @@ function buildNamedVisitQuery(builder: Database) {
   return builder
     .selectFrom('visits')
     .innerJoin('returnVisits', 'returnVisits.id', 'returnVisitId')
-    .select(['visits.id', 'returnVisitId', 'date', 'outcome', 'note', 'entryId', 'label']);
+    .select(['visits.id', 'returnVisitId', 'date', 'outcome', 'note', 'entryId', 'isEntryOnly', 'label']);
 }
 
 export const selectEntryVisits = prepareQuery<{ entryId: string }>()((builder, bind) =>
@@ -75,6 +78,16 @@ export const selectEntryVisits = prepareQuery<{ entryId: string }>()((builder, b
 
 export const selectDayVisits = prepareQuery<{ date: Day }>()((builder, bind) =>
   buildNamedVisitQuery(builder).where('date', '=', bind('date')),
+);
+
+export const selectEntryOnlyVisits = prepareQuery<Pick<Visit, 'returnVisitId' | 'date'>>()((builder, bind) =>
+  builder
+    .selectFrom('visits')
+    .select('id')
+    .where('returnVisitId', '=', bind('returnVisitId'))
+    .where('date', '=', bind('date'))
+    .where('isEntryOnly', '=', 1)
+    .where('entryId', 'is not', null),
 );
 
 export async function updateUnsubmittedStudyFlags(

@@ -1,6 +1,6 @@
 import { getElapsedMs } from '@/domain/activity';
 import { getMonthTotals } from '@/services/reports';
-import { listDayVisits, saveReturnVisit, saveVisit } from '@/services/visits';
+import { listDayVisits, saveReturnVisit, saveVisit, undoVisit } from '@/services/visits';
 import { createTestContext } from '@/tests/support/testContext';
 
 import { deleteEntry, getEntry, getTimer, pauseTimer, saveEntry, startTimer } from '.';
@@ -46,13 +46,35 @@ test('linked visits follow the date of their entry and outlive it', async () => 
   expect(await listDayVisits(context, '2026-12-31')).toMatchObject([{ label: 'Ana', entryId: null }]);
 });
 
-test('a visit recorded from the list and then linked to an entry counts once', async () => {
+test.each(['', 'Psalm 37'])(
+  'a visit with note %j that precedes its entry counts once and survives deselection',
+  async (note) => {
+    const returnVisitId = await saveReturnVisit(context, { label: 'Ana' });
+    await saveVisit(context, returnVisitId, { date, note });
+    const entryId = await saveEntry(context, { date, minutes: 30, returnVisitIds: [returnVisitId] });
+    expect(await listDayVisits(context, date)).toMatchObject([{ note, entryId }]);
+    await saveEntry(context, { date, minutes: 30 }, { entryId });
+    expect(await listDayVisits(context, date)).toMatchObject([{ note, entryId: null }]);
+  },
+);
+
+test('a visit recorded after its entry counts once, and a further one counts again', async () => {
   const returnVisitId = await saveReturnVisit(context, { label: 'Ana' });
-  await saveVisit(context, returnVisitId, { date, note: 'Psalm 37' });
   const entryId = await saveEntry(context, { date, minutes: 30, returnVisitIds: [returnVisitId] });
+  await saveVisit(context, returnVisitId, { date, note: 'Psalm 37' });
   expect(await listDayVisits(context, date)).toMatchObject([{ note: 'Psalm 37', entryId }]);
+  await saveVisit(context, returnVisitId, { date });
+  expect(await listDayVisits(context, date)).toHaveLength(2);
+});
+
+test('a visit created by an entry survives undoVisit and is deleted by deselection', async () => {
+  const returnVisitId = await saveReturnVisit(context, { label: 'Ana' });
+  const entryId = await saveEntry(context, { date, minutes: 30, returnVisitIds: [returnVisitId] });
+  const visitId = await saveVisit(context, returnVisitId, { date });
+  await undoVisit(context, visitId, { id: returnVisitId, nextVisitAt: null });
+  expect(await listDayVisits(context, date)).toMatchObject([{ entryId }]);
   await saveEntry(context, { date, minutes: 30 }, { entryId });
-  expect(await listDayVisits(context, date)).toMatchObject([{ note: 'Psalm 37', entryId: null }]);
+  expect(await listDayVisits(context, date)).toEqual([]);
 });
 
 test('the timer excludes pauses, keeps its start day, and resets when its entry is saved', async () => {

@@ -48,9 +48,9 @@ async function synchronizeVisits(
   const unlinkedIds = new Set(returnVisitIds);
   for (const visit of await selectEntryVisits(transaction, { entryId })) {
     if (unlinkedIds.delete(visit.returnVisitId)) await updateVisit(transaction, visit.id, { date });
-    // A visit with a note stays in the person's history.
-    else if (visit.note) await updateVisit(transaction, visit.id, { entryId: null });
-    else await deleteVisitRow(transaction, visit.id);
+    else if (visit.isEntryOnly) await deleteVisitRow(transaction, visit.id);
+    // A visit that was recorded or edited separately stays in the person's history.
+    else await updateVisit(transaction, visit.id, { entryId: null });
   }
   const dayVisits = await selectDayVisits(transaction, { date });
   for (const returnVisitId of unlinkedIds) {
@@ -60,7 +60,7 @@ async function synchronizeVisits(
         visit.returnVisitId === returnVisitId && visit.outcome === 'visited' && visit.entryId === null,
     );
     if (recordedVisit) {
-      await updateVisit(transaction, recordedVisit.id, { entryId });
+      await updateVisit(transaction, recordedVisit.id, { entryId, isEntryOnly: 0 });
     } else {
       const visit = {
         id: context.platform.cryptography.createUuid(),
@@ -69,6 +69,7 @@ async function synchronizeVisits(
         outcome: 'visited',
         note: '',
         entryId,
+        isEntryOnly: 1,
       } as const;
       await insertVisit(transaction, visit);
       await clearFulfilledNextVisit(transaction, visit);

@@ -5,6 +5,7 @@ import {
   insertVisit,
   type NamedVisit,
   selectDayVisits,
+  selectEntryOnlyVisits,
   selectReturnVisit,
   selectVisit,
   selectVisitHistory,
@@ -32,6 +33,23 @@ export async function clearFulfilledNextVisit(
     await updateNextVisit(transaction, visit.returnVisitId, null);
 }
 
+async function recordVisit(
+  context: ServiceContext,
+  transaction: Database,
+  visit: Pick<Visit, 'returnVisitId' | 'date' | 'outcome' | 'note'>,
+): Promise<string> {
+  await clearFulfilledNextVisit(transaction, visit);
+  // A visit that an entry already created takes the details, so it counts once.
+  const [entryVisit] = visit.outcome === 'visited' ? await selectEntryOnlyVisits(transaction, visit) : [];
+  if (entryVisit) {
+    await updateVisit(transaction, entryVisit.id, { note: visit.note, isEntryOnly: 0 });
+    return entryVisit.id;
+  }
+  const id = context.platform.cryptography.createUuid();
+  await insertVisit(transaction, { ...visit, id, entryId: null, isEntryOnly: 0 });
+  return id;
+}
+
 /** Records a visit, or replaces `visitId`, and returns its id. */
 export async function saveVisit(
   context: ServiceContext,
@@ -40,34 +58,33 @@ export async function saveVisit(
   visitId?: string,
 ): Promise<string> {
   const { nextVisit, ...fields } = parseInput(visitSchema, input);
-  const id = visitId ?? context.platform.cryptography.createUuid();
-  await commitChange(context, ['visits', 'returnVisits'], async (transaction) => {
+  return commitChange(context, ['visits', 'returnVisits'], async (transaction) => {
     const previous = visitId ? await selectVisit(transaction, visitId) : null;
     if (fields.date !== previous?.date) assertNotFuture(fields.date, getToday(context));
     if (previous) {
-      const isStillLinked = fields.date === previous.date && fields.outcome === 'visited';
-      await updateVisit(transaction, id, { ...fields, entryId: isStillLinked ? previous.entryId : null });
-    } else {
-      await insertVisit(transaction, { ...fields, id, returnVisitId, entryId: null });
-      await clearFulfilledNextVisit(transaction, { ...fields, returnVisitId });
+      const entryId = fields.date === previous.date && fields.outcome === 'visited' ? previous.entryId : null;
+      await updateVisit(transaction, previous.id, { ...fields, entryId, isEntryOnly: 0 });
     }
+    const id = previous?.id ?? (await recordVisit(context, transaction, { ...fields, returnVisitId }));
     if (nextVisit) await updateNextVisit(transaction, returnVisitId, toNextVisitAt(nextVisit));
+    return id;
   });
-  return id;
 }
 
 export function deleteVisit(context: ServiceContext, visitId: string): Promise<void> {
   return commitChange(context, ['visits'], (transaction) => deleteVisitRow(transaction, visitId));
 }
 
-/** Deletes a visit that was just recorded and restores the appointment that it fulfilled. */
+/** Reverts a visit that was just recorded without a note, and restores the appointment that it fulfilled. */
 export function undoVisit(
   context: ServiceContext,
   visitId: string,
   previous: { id: string; nextVisitAt: LocalDateTime | null },
 ): Promise<void> {
   return commitChange(context, ['visits', 'returnVisits'], async (transaction) => {
-    await deleteVisitRow(transaction, visitId);
+    if ((await selectVisit(transaction, visitId))?.entryId)
+      await updateVisit(transaction, visitId, { isEntryOnly: 1 });
+    else await deleteVisitRow(transaction, visitId);
     await updateNextVisit(transaction, previous.id, previous.nextVisitAt);
   });
 }

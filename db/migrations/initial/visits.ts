@@ -23,7 +23,8 @@ CREATE TABLE visits (
   outcome TEXT NOT NULL CHECK (outcome IN ('visited', 'not_at_home')),
   isStudy INTEGER NOT NULL ${checkBoolean('isStudy')},
   note TEXT NOT NULL,
-  entryId TEXT REFERENCES activityEntries ON DELETE SET NULL
+  entryId TEXT REFERENCES activityEntries ON DELETE SET NULL,
+  isEntryOnly INTEGER NOT NULL DEFAULT 0 ${checkBoolean('isEntryOnly')}
 ) STRICT;
 CREATE INDEX visitsByReturnVisit ON visits (returnVisitId, date);
 CREATE INDEX visitsByDate ON visits (date);
