@@ -1,5 +1,5 @@
 import type { RouteProps } from '@/app/navigation/screenTypes';
-import { FormScreen, StepperField, useEditorForm } from '@/components/form';
+import { DurationFields, FormScreen, StepperField, useEditorForm } from '@/components/form';
 import { AppText, Card, RecordScreen } from '@/components/ui';
 import { MAX_MONTHLY_HOURS } from '@/constants/limits';
 import { t } from '@/constants/text';
@@ -27,19 +27,7 @@ function ManualTotalsForm({ month, totals }: { month: Month; totals: ManualTotal
         {t('reports.manualTotals.explanation', { month: formatMonth(month) })}
       </AppText>
       <Card>
-        <StepperField
-          control={control}
-          name="hours"
-          label={t('activity.editor.hours')}
-          max={MAX_MONTHLY_HOURS}
-        />
-        <StepperField
-          control={control}
-          name="minutes"
-          label={t('activity.editor.minutes')}
-          step={5}
-          max={55}
-        />
+        <DurationFields control={control} maxHours={MAX_MONTHLY_HOURS} />
         {isCreditOffered && (
           <StepperField
             control={control}

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import {
   ChoiceField,
   DateTimeField,
+  DurationFields,
   FormScreen,
   StepperField,
   TextField,
@@ -83,19 +84,7 @@ export function EntryForm({ entry, initialDate, timerMinutes }: EntryFormProps) 
         />
       )}
       <Card>
-        <StepperField
-          control={control}
-          name="hours"
-          label={t('activity.editor.hours')}
-          max={MAX_DAILY_MINUTES / 60}
-        />
-        <StepperField
-          control={control}
-          name="minutes"
-          label={t('activity.editor.minutes')}
-          step={5}
-          max={MAX_DAILY_MINUTES}
-        />
+        <DurationFields control={control} maxHours={MAX_DAILY_MINUTES / 60} />
       </Card>
       <Card>
         <StepperField control={control} name="placements" label={t('activity.editor.placements')} />

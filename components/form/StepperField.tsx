@@ -18,7 +18,10 @@ import type { ControlledFieldProps } from './fields';
 
 interface StepOptions {
   step?: number;
+  min?: number;
   max?: number;
+  /** Receives the value after a button press, instead of `onChange`. */
+  onStep?(value: number): void;
 }
 
 interface StepperProps extends StepOptions, Pick<AppTextInputProps, 'label' | 'hasError' | 'ref'> {
@@ -27,17 +30,25 @@ interface StepperProps extends StepOptions, Pick<AppTextInputProps, 'label' | 'h
   onChange(value: number | string): void;
 }
 
-export function Stepper({ value, onChange, step = 1, max = MAX_COUNT, ...inputProps }: StepperProps) {
+export function Stepper({
+  value,
+  onChange,
+  onStep = onChange,
+  step = 1,
+  min = 0,
+  max = MAX_COUNT,
+  ...inputProps
+}: StepperProps) {
   const { label } = inputProps;
   const numericValue = Number(value) || 0;
-  const setStepCount = (stepCount: number) => onChange(Math.min(max, Math.max(0, stepCount * step)));
+  const setStepCount = (stepCount: number) => onStep(Math.min(max, Math.max(min, stepCount * step)));
   return (
     <Row gap="sm">
       <IconButton
         variant="secondary"
         icon="remove"
         label={t('common.decrease', { label })}
-        isDisabled={numericValue <= 0}
+        isDisabled={numericValue <= min}
         onPress={() => setStepCount(Math.ceil(numericValue / step) - 1)}
       />
       <AppTextInput
@@ -63,9 +74,8 @@ export function StepperField<Values extends FieldValues>({
   control,
   name,
   label,
-  step,
-  max,
-}: ControlledFieldProps<Values> & StepOptions) {
+  ...stepOptions
+}: Pick<ControlledFieldProps<Values>, 'control' | 'name' | 'label'> & StepOptions) {
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -81,9 +91,8 @@ export function StepperField<Values extends FieldValues>({
           label={label}
           value={value}
           onChange={onChange}
-          step={step}
-          max={max}
           hasError={fieldState.invalid}
+          {...stepOptions}
         />
       </Row>
       <FieldError message={fieldState.error?.message} />

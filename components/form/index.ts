@@ -1,4 +1,5 @@
 export * from './DateTimeField';
+export * from './DurationFields';
 export * from './fields';
 export * from './FormScreen';
 export * from './StepperField';

@@ -4,7 +4,10 @@ test('acceptance 2: an entry updates Home and survives a reload', async ({ app, 
   await app.onboard();
   await app.tap('Log activity');
   await app.tap('Increase Hours');
-  await app.getControl('Increase Minutes').click({ clickCount: 6 });
+  await app.tap('Decrease Minutes');
+  await expect(app.getField('Minutes')).toHaveValue('55');
+  await app.getControl('Increase Minutes').click({ clickCount: 7 });
+  await expect(app.getField('Minutes')).toHaveValue('30');
   await app.fillFields({ Placements: 2 });
   await app.saveForm();
   await app.expectValues({ Hours: '1 h 30 min', Placements: 2 });
