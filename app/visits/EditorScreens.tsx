@@ -5,8 +5,8 @@ import { EditVisitForm, NewVisitForm } from '@/components/visits/VisitForms';
 import { t } from '@/constants/text';
 import { useReturnVisit, useVisit } from '@/hooks/visits';
 
-export function NewReturnVisitScreen() {
-  return <ReturnVisitForm />;
+export function NewReturnVisitScreen({ route }: RouteProps<'NewReturnVisit'>) {
+  return <ReturnVisitForm {...route.params} />;
 }
 
 export function EditReturnVisitScreen({ route }: RouteProps<'EditReturnVisit'>) {

@@ -12,7 +12,8 @@ import { ReturnVisitsScreen } from './ReturnVisitsScreen';
 export interface VisitsRoutes {
   ReturnVisits: undefined;
   ReturnVisitDetail: { returnVisitId: string };
-  NewReturnVisit: undefined;
+  /** The caller passes `returnVisitId` in order to observe the person being saved. */
+  NewReturnVisit: { returnVisitId: string; initialLabel: string } | undefined;
   EditReturnVisit: { returnVisitId: string };
   NewVisit: { returnVisitId: string };
   EditVisit: { visitId: string };

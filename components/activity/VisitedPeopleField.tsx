@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
 import {
@@ -17,6 +18,7 @@ import {
 } from '@/components/ui';
 import { t } from '@/constants/text';
 import type { EntryInput } from '@/domain/activity';
+import { usePlatform } from '@/hooks/core';
 import { useReturnVisit, useReturnVisits } from '@/hooks/visits';
 import { setMembership } from '@/utils/collections';
 import { joinDetails } from '@/utils/text';
@@ -29,10 +31,12 @@ function PersonPill({ returnVisitId }: { returnVisitId: string }) {
 function PeoplePicker({
   selectedIds,
   onChange,
+  onAddPerson,
   onClose,
 }: {
   selectedIds: string[];
   onChange(ids: string[]): void;
+  onAddPerson(initialLabel: string): void;
   onClose(): void;
 }) {
   const [searchQuery, setSearchQuery] = useState('');
@@ -46,6 +50,14 @@ function PeoplePicker({
     >
       <VirtualList
         query={useReturnVisits({ searchQuery })}
+        header={
+          <Button
+            variant="secondary"
+            icon="person-add"
+            label={t('visits.add')}
+            onPress={() => onAddPerson(searchQuery)}
+          />
+        }
         keyExtractor={(person) => person.id}
         renderItem={({ item }) => (
           <ListCard>
@@ -71,10 +83,28 @@ function PeoplePicker({
 }
 
 export function VisitedPeopleField({ control }: { control: Control<EntryInput> }) {
+  const navigation = useNavigation();
+  const { cryptography } = usePlatform();
   const { field } = useController({ control, name: 'returnVisitIds' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const selectedIds = field.value ?? [];
   const closePicker = () => setIsPickerOpen(false);
+
+  // A new person's id is chosen before their form opens, and is selected once it exists in the database.
+  const [newPersonId, setNewPersonId] = useState('');
+  const savedPersonId = useReturnVisit(newPersonId).data?.id;
+  const selectPerson = useEffectEvent((id: string) => field.onChange(setMembership(selectedIds, id, true)));
+  useEffect(() => {
+    if (savedPersonId) selectPerson(savedPersonId);
+  }, [savedPersonId]);
+
+  function openPersonForm(initialLabel: string) {
+    const returnVisitId = cryptography.createUuid();
+    setNewPersonId(returnVisitId);
+    closePicker();
+    navigation.navigate('NewReturnVisit', { returnVisitId, initialLabel });
+  }
+
   return (
     <Field label={t('activity.editor.people')} hint={t('activity.editor.peopleHint')}>
       <Row gap="xs" canWrap>
@@ -90,7 +120,12 @@ export function VisitedPeopleField({ control }: { control: Control<EntryInput> }
       />
       {isPickerOpen && (
         <Overlay onDismiss={closePicker}>
-          <PeoplePicker selectedIds={selectedIds} onChange={field.onChange} onClose={closePicker} />
+          <PeoplePicker
+            selectedIds={selectedIds}
+            onChange={field.onChange}
+            onAddPerson={openPersonForm}
+            onClose={closePicker}
+          />
         </Overlay>
       )}
     </Field>

@@ -7,7 +7,6 @@ import { useSaveReturnVisit } from '@/hooks/visits';
 import { NextVisitFields } from './NextVisitFields';
 
 const EMPTY_VALUES = {
-  label: '',
   description: '',
   addressText: '',
   topic: '',
@@ -16,14 +15,28 @@ const EMPTY_VALUES = {
   lng: null,
 };
 
-export function ReturnVisitForm({ person }: { person?: ReturnVisit }) {
+interface ReturnVisitFormProps {
+  person?: ReturnVisit;
+  returnVisitId?: string;
+  initialLabel?: string;
+}
+
+export function ReturnVisitForm({
+  person,
+  returnVisitId = person?.id,
+  initialLabel = '',
+}: ReturnVisitFormProps) {
   const saveReturnVisit = useSaveReturnVisit();
   const showToast = useShowToast();
   const editor = useEditorForm({
     schema: returnVisitSchema,
-    defaultValues: { ...(person ?? EMPTY_VALUES), ...toNextVisitFields(person?.nextVisitAt ?? null) },
+    defaultValues: {
+      label: initialLabel,
+      ...(person ?? EMPTY_VALUES),
+      ...toNextVisitFields(person?.nextVisitAt ?? null),
+    },
     async save(input) {
-      await saveReturnVisit(input, person?.id);
+      await saveReturnVisit(input, returnVisitId);
       showToast({ message: t('visits.editor.saved') });
     },
   });

@@ -46,7 +46,7 @@ export const activity = {
     people: 'Return visits and studies',
     choosePeople: 'Choose people',
     peopleHint: 'Each person you choose counts as visited on this day.',
-    noPeople: 'Add people under Return visits, then choose them here.',
+    noPeople: 'Add the person you visited, and they will be chosen for this entry.',
     saved: 'Entry saved',
     delete: 'Delete entry',
     deleteTitle: 'Delete this entry?',
