@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
@@ -10,11 +9,12 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { useConfirm } from '@/components/ui';
 import { t } from '@/constants/text';
 import { ValidationError } from '@/domain/validation';
 import { usePlatform } from '@/hooks/core';
 import { getErrorMessage } from '@/services/errors';
+
+import { useDiscardGuard } from './useDiscardGuard';
 
 interface EditorOptions<Input extends FieldValues> {
   /** The schema that the service also parses with. */
@@ -38,13 +38,13 @@ export function useEditorForm<Input extends FieldValues>({
   defaultValues,
   save,
 }: EditorOptions<Input>): EditorState & UseFormReturn<Input> {
-  const navigation = useNavigation();
-  const confirm = useConfirm();
   const { haptics } = usePlatform();
   const form = useForm<Input>({ defaultValues, resolver: zodResolver(schema, undefined, { raw: true }) });
   const { isDirty, isSubmitting, isSubmitted, errors } = form.formState;
   const [saveErrorMessage, setSaveErrorMessage] = useState<string | null>(null);
-  const phaseRef = useRef<'editing' | 'saving' | 'closing'>('editing');
+  const close = useDiscardGuard(isDirty);
+  // Stays true after a successful save, because the form accepts presses while it animates out.
+  const hasSaveStartedRef = useRef(false);
 
   // react-hook-form revalidates only the changed field, but a rule can span several.
   const { subscribe, trigger } = form;
@@ -52,34 +52,16 @@ export function useEditorForm<Input extends FieldValues>({
     if (isSubmitted) return subscribe({ formState: { values: true }, callback: () => void trigger() });
   }, [isSubmitted, subscribe, trigger]);
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    const canLeave =
-      phaseRef.current === 'closing' ||
-      (await confirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }));
-    if (canLeave) navigation.dispatch(data.action);
-  });
-
-  function close() {
-    phaseRef.current = 'closing';
-    navigation.goBack();
-  }
-
   async function saveValues(input: Input) {
-    if (phaseRef.current !== 'editing') return;
-    phaseRef.current = 'saving';
+    if (hasSaveStartedRef.current) return;
+    hasSaveStartedRef.current = true;
     setSaveErrorMessage(null);
     try {
       await save(input);
       haptics.playFeedback('success');
       close();
     } catch (error) {
-      phaseRef.current = 'editing';
+      hasSaveStartedRef.current = false;
       if (error instanceof ValidationError && form.getValues(error.fieldName as Path<Input>) !== undefined) {
         form.setError(error.fieldName as Path<Input>, { message: error.userMessage }, { shouldFocus: true });
       } else {
