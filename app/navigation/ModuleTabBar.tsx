@@ -1,4 +1,5 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { type BottomTabBarProps, TabBarLayoutCallbackContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MODULE_ICONS } from '@/components/settings/moduleIcons';
@@ -11,8 +12,10 @@ import { useTheme } from '@/hooks/preferences';
 /** Tab widths follow their labels, so six tabs fit at 360 px. The default bar makes them equal. */
 export function ModuleTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
+  const reportLayout = use(TabBarLayoutCallbackContext);
   return (
     <View
+      onLayout={(event) => reportLayout?.(event.nativeEvent.layout)}
       style={[
         styles.bar,
         { backgroundColor: colors.surface, borderTopColor: colors.divider, paddingBottom: insets.bottom },

@@ -40,7 +40,7 @@ function Dialog({
     <Overlay onDismiss={() => resolve(false)}>
       <View style={styles.container}>
         <Card role="alertdialog" aria-label={title} aria-modal style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.text}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.text}>
             <AppText variant="heading" role="heading" aria-level={2}>
               {title}
             </AppText>

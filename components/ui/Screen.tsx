@@ -1,6 +1,7 @@
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,6 +58,8 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   // The tab bar already covers the bottom inset.
   const bottomInset = kind === 'tab' ? 0 : insets.bottom;
+  // The keyboard's height is measured from the window's edge, so it includes the tab bar or the inset.
+  const keyboardOffset = use(TabBarLayoutContext)?.height ?? bottomInset;
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
@@ -81,7 +84,9 @@ export function Screen({
         {isScrollable ? (
           <KeyboardAwareScrollView
             bottomOffset={footerHeight + SPACING.xl}
-            extraKeyboardSpace={-bottomInset}
+            extraKeyboardSpace={-keyboardOffset}
+            // A hardware keyboard can scroll content without controls only if the region takes focus.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.scrollContent]}
           >
@@ -93,7 +98,7 @@ export function Screen({
       </View>
       {footer ? (
         <KeyboardStickyView
-          offset={{ opened: bottomInset }}
+          offset={{ opened: keyboardOffset }}
           style={[
             styles.footer,
             sideInsets,

@@ -61,6 +61,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
       {children}
       {toast && (
         <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
           pointerEvents="box-none"
           style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
         >

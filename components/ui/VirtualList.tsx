@@ -48,6 +48,8 @@ export function VirtualList<Item>({
       // Anchoring would scroll an item inserted at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       renderScrollComponent={hasInputs ? InputScrollView : undefined}
+      // The keyboard of a search bar covers the last rows, because the window is not resized.
+      keyboardDismissMode={hasInputs ? 'none' : 'on-drag'}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...props}
