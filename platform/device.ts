@@ -4,6 +4,8 @@ export interface Clock {
   getCurrentTime(): Date;
   /** Unaffected by changes to the wall clock. It may pause while the device sleeps. */
   getMonotonicMs(): number;
+  /** The device's 24-hour setting. Null where only the locale decides. */
+  uses24HourClock(): boolean | null;
 }
 
 export type AppState = 'active' | 'inactive' | 'background';

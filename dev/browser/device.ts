@@ -9,6 +9,7 @@ import { showSystemDialog } from './systemDialog';
 export const clock: Clock = {
   getCurrentTime: () => new Date(Date.now() + getDevState().clockOffsetMs),
   getMonotonicMs: () => performance.now(),
+  uses24HourClock: () => null,
 };
 
 export const appState = createEmitter<AppState>();

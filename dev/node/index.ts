@@ -79,7 +79,11 @@ export function createNodePlatform(rootDirectory: string) {
     },
     backButton: device.backButton,
     backup: { account, store },
-    clock: { getCurrentTime: () => device.currentTime, getMonotonicMs: () => device.monotonicMs },
+    clock: {
+      getCurrentTime: () => device.currentTime,
+      getMonotonicMs: () => device.monotonicMs,
+      uses24HourClock: () => null,
+    },
     cryptography: {
       createUuid: () => crypto.randomUUID(),
       getRandomBytes: async (byteCount) => new Uint8Array(crypto.randomBytes(byteCount)),

@@ -2,12 +2,14 @@ import {
   addDays,
   addMonths,
   formatDuration,
+  formatTime,
   formatYear,
   getLastDay,
   getReportingMonth,
   getWeekday,
   getYearStartMonth,
   listMonths,
+  setTimeFormat,
 } from '.';
 
 test.each([
@@ -41,4 +43,15 @@ test.each([
   [90, '1 h 30 min'],
 ])('formatDuration(%i) is "%s"', (minutes, expectedText) => {
   expect(formatDuration(minutes)).toBe(expectedText);
+});
+
+test('formatTime follows the 24-hour setting over the locale', () => {
+  const localeText = formatTime('13:30');
+  setTimeFormat(true);
+  expect(formatTime('00:30')).toMatch(/^0?0:30$/);
+  expect(formatTime('13:30')).toBe('13:30');
+  setTimeFormat(false);
+  expect(formatTime('12:30')).toMatch(/^12:30\spm$/i);
+  setTimeFormat(null);
+  expect(formatTime('13:30')).toBe(localeText);
 });

@@ -33,10 +33,23 @@ type DateStyle<Prefix extends string = string> = Extract<keyof typeof DATE_STYLE
 const MONDAY = '2024-01-01';
 const formatters: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 const numberFormatter = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
+let hourCycle: 'h12' | 'h23' | undefined;
+
+/** Overrides the locale's hour cycle, or restores it for null. `Intl` does not read the device's 24-hour setting. */
+export function setTimeFormat(uses24HourClock: boolean | null): void {
+  // Hermes resolves the `hour12` option to h24 or h11 in some locales, which prints 24:30 or 0:30 pm.
+  if (uses24HourClock === null) hourCycle = undefined;
+  else hourCycle = uses24HourClock ? 'h23' : 'h12';
+  delete formatters.time;
+}
 
 /** Parses and formats in UTC, so the device's locale applies and its time zone does not. */
 function formatUtc(isoText: string, style: DateStyle): string {
-  formatters[style] ??= new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], timeZone: 'UTC' });
+  formatters[style] ??= new Intl.DateTimeFormat(undefined, {
+    ...DATE_STYLES[style],
+    ...(hourCycle && { hourCycle }),
+    timeZone: 'UTC',
+  });
   return formatters[style].format(new Date(isoText));
 }
 

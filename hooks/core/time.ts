@@ -1,6 +1,7 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useLayoutEffect, useSyncExternalStore } from 'react';
 
-import { type Day, type LocalDateTime, toDay, toLocalDateTime } from '@/domain/dates';
+import { type Day, type LocalDateTime, setTimeFormat, toDay, toLocalDateTime } from '@/domain/dates';
+import type { Platform } from '@/platform';
 
 import { usePlatform } from './contexts';
 
@@ -36,4 +37,13 @@ export function useToday(): Day {
 
 export function useCurrentDateTime(): LocalDateTime {
   return useClockValue(toLocalDateTime);
+}
+
+/** Applies the device's 24-hour setting at launch and whenever the app state changes. */
+export function useDeviceTimeFormat({ clock, appState }: Platform): void {
+  useLayoutEffect(() => {
+    const applySetting = () => setTimeFormat(clock.uses24HourClock());
+    applySetting();
+    return appState.subscribe(applySetting);
+  }, [clock, appState]);
 }

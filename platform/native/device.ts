@@ -1,5 +1,6 @@
 import * as ExpoHaptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
+import { getCalendars } from 'expo-localization';
 import * as ExpoNetwork from 'expo-network';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -18,6 +19,7 @@ import type {
 export const clock: Clock = {
   getCurrentTime: () => new Date(),
   getMonotonicMs: () => performance.now(),
+  uses24HourClock: () => getCalendars()[0].uses24hourClock,
 };
 
 export const appState: AppStateSource = {
