@@ -35,9 +35,10 @@ function GoalsContent({ overview }: { overview: GoalOverview }) {
           <GoalPresetList overview={overview} onCustomPress={() => navigation.navigate('NewGoal')} />
         </>
       )}
-      {isPlanningHours && <WeekSection overview={overview} />}
+      {/* Streaks and badges lead for someone who does not count hours. */}
+      {isPlanningHours ? <WeekSection overview={overview} /> : <BadgeSection />}
       <ChartSection overview={overview} />
-      <BadgeSection />
+      {isPlanningHours && <BadgeSection />}
       <SectionTitle title={t('goals.year.title')} />
       <ListCard>
         <ListRow

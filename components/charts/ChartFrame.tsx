@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
 import { AppText, Column, Row } from '@/components/ui';
+import { t } from '@/constants/text';
 import { formatNumber } from '@/domain/dates';
 import { useTheme } from '@/hooks/preferences';
 import { joinDetails } from '@/utils/text';
@@ -115,7 +116,7 @@ export function ChartFrame({
                   width={columnWidth}
                   height={HEIGHT - PADDING.bottom - 2}
                   rx={Math.min(6, columnWidth / 2)}
-                  fill={colors.raisedSurface}
+                  fill={maxValue > 0 ? colors.raisedSurface : 'none'}
                 />
                 {ticks.map((tick) => {
                   const y = PADDING.top + getTickOffset(tick);
@@ -143,6 +144,11 @@ export function ChartFrame({
                 );
               })}
             </View>
+          )}
+          {maxValue === 0 && (
+            <AppText variant="caption" color="secondaryText" align="center" style={styles.emptyMessage}>
+              {t('goals.charts.empty')}
+            </AppText>
           )}
           <View style={styles.targets}>
             {columns.map(({ title }, index) => (
@@ -172,6 +178,7 @@ const styles = StyleSheet.create({
   tick: { height: LABEL_HEIGHT, justifyContent: 'center' },
   plot: { flex: 1, height: HEIGHT + LABEL_HEIGHT - 6 },
   axisLabel: { position: 'absolute', top: HEIGHT - 6, width: LABEL_WIDTH },
+  emptyMessage: { position: 'absolute', top: HEIGHT / 5, left: PADDING.left, right: PADDING.right },
   targets: { flex: 1, flexDirection: 'row', paddingLeft: PADDING.left, paddingRight: PADDING.right },
   target: { flex: 1 },
 });

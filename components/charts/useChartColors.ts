@@ -6,7 +6,7 @@ export function useChartColors() {
   const secondColor = colors.accent === colors.gold ? colors.onHeaderSecondary : colors.gold;
   return {
     series: [colors.accent, secondColor, colors.outline],
-    comparison: `${colors.outline}66`,
+    comparison: `${colors.outline}80`,
     target: colors.success,
     surface: colors.surface,
   };

@@ -118,6 +118,7 @@ export const goals = {
     bars: '{{metric}} by month',
     cumulative: '{{metric}}: running total',
     calendar: '{{metric}} by day',
+    empty: 'Nothing recorded in this period.',
     yearBefore: 'Year before',
     target: 'Target',
     actual: 'So far',

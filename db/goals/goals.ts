@@ -1,32 +1,40 @@
+import { prepareBatchQuery } from '@/db/batchQuery';
 import { toSqlBoolean } from '@/db/columns';
-import { insertRows, prepareQuery } from '@/db/queries';
+import { insertRows } from '@/db/queries';
 import type { Database } from '@/db/schema';
 import type { Goal } from '@/domain/goals';
 
-const selectGoalRows = prepareQuery()((builder) =>
-  builder
-    .selectFrom('goals')
-    .select(['id', 'metric', 'period', 'target', 'startMonth', 'active', 'endMonth'])
-    .orderBy('createdAt')
-    .orderBy('metric')
-    .orderBy('period'),
-);
+export function buildGoalQueries(builder: Database) {
+  return {
+    goalRows: builder
+      .selectFrom('goals')
+      .select(['id', 'metric', 'period', 'target', 'startMonth', 'active', 'endMonth'])
+      .orderBy('createdAt')
+      .orderBy('metric')
+      .orderBy('period'),
+    targetRows: builder
+      .selectFrom('previousGoalTargets')
+      .select(['goalId', 'endMonth', 'target'])
+      .orderBy('goalId')
+      .orderBy('endMonth'),
+  };
+}
 
-const selectPreviousTargets = prepareQuery()((builder) =>
-  builder.selectFrom('previousGoalTargets').selectAll().orderBy('goalId').orderBy('endMonth'),
-);
+const selectGoalRows = prepareBatchQuery()(buildGoalQueries);
 
-/** Returns every goal, ended ones included, in order of creation. */
-export async function selectGoals(database: Database): Promise<Goal[]> {
-  const rows = await selectGoalRows(database);
-  const targetRows = await selectPreviousTargets(database);
-  return rows.map((row) => ({
+export function toGoals({ goalRows, targetRows }: Awaited<ReturnType<typeof selectGoalRows>>): Goal[] {
+  return goalRows.map((row) => ({
     ...row,
     active: row.active === 1,
     previousTargets: targetRows
       .filter(({ goalId }) => goalId === row.id)
       .map(({ endMonth, target }) => ({ endMonth, target })),
   }));
+}
+
+/** Returns every goal, ended ones included, in order of creation. */
+export async function selectGoals(database: Database): Promise<Goal[]> {
+  return toGoals(await selectGoalRows(database));
 }
 
 /** An existing goal keeps its `createdAt`. */

@@ -1,3 +1,4 @@
-export * from './dayTotals';
-export * from './goals';
-export * from './schedule';
+export { selectDayTotals } from './dayTotals';
+export { deleteGoalRow, selectGoals, upsertGoal } from './goals';
+export { selectGoalOverview } from './overview';
+export { deleteAwayPeriodRow, goalSettings, insertAwayPeriod } from './schedule';

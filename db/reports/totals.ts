@@ -1,17 +1,25 @@
-import { prepareQuery } from '@/db/queries';
+import { prepareBatchQuery } from '@/db/batchQuery';
 import type { Database } from '@/db/schema';
 import { listMonths, type Month } from '@/domain/dates';
 import { buildMonthTotals, type MonthTotals } from '@/domain/reports';
 
-import { selectRoleChanges } from './monthlyChanges';
-
-const selectMonthCounts = prepareQuery<{ startMonth: Month; endMonth: Month }>()((builder, bind) =>
-  builder
+const selectMonthRows = prepareBatchQuery<{ startMonth: Month; endMonth: Month }>()((builder, bind) => ({
+  rows: builder
     .selectFrom('derivedMonthTotals')
-    .selectAll()
+    .select([
+      'month',
+      'fieldMinutes',
+      'creditMinutes',
+      'placements',
+      'videos',
+      'studies',
+      'returnVisits',
+      'participationCount',
+    ])
     .where('month', '>=', bind('startMonth'))
     .where('month', '<=', bind('endMonth')),
-);
+  roleChanges: builder.selectFrom('roleChanges').select(['month', 'role as value']).orderBy('month'),
+}));
 
 /** Returns every month from `startMonth` through `endMonth`. Home, reports, goals and charts all read these. */
 export async function selectMonthTotals(
@@ -19,7 +27,7 @@ export async function selectMonthTotals(
   startMonth: Month,
   endMonth: Month,
 ): Promise<MonthTotals[]> {
-  const rows = await selectMonthCounts(database, { startMonth, endMonth });
+  const { rows, roleChanges } = await selectMonthRows(database, { startMonth, endMonth });
   const counts = rows.map(
     ({
       month,
@@ -41,5 +49,5 @@ export async function selectMonthTotals(
       participated: participationCount + fieldMinutes + studies + returnVisits > 0,
     }),
   );
-  return buildMonthTotals(listMonths(startMonth, endMonth), counts, await selectRoleChanges(database));
+  return buildMonthTotals(listMonths(startMonth, endMonth), counts, roleChanges);
 }

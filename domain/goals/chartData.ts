@@ -1,12 +1,4 @@
-import {
-  addDays,
-  countDaysInMonth,
-  type Day,
-  getFirstDay,
-  getLastDay,
-  type Month,
-  toDayIndex,
-} from '@/domain/dates';
+import { addDays, type Day, getLastDay, type Month, toDayIndex } from '@/domain/dates';
 import type { MonthTotals } from '@/domain/reports';
 
 import { type ForecastContext, projectValues } from './forecast';
@@ -18,74 +10,8 @@ import {
   type GoalMetric,
   type PeriodUnit,
 } from './goal';
+import { type DayTotals, getUncappedValue, type PeriodActivity } from './periodActivity';
 import { countElapsedMonths } from './progress';
-
-export interface DayTotals {
-  date: Day;
-  fieldMinutes: number;
-  creditMinutes: number;
-  placements: number;
-  returnVisits: number;
-  /** The studies visited on this day. */
-  studies: number;
-  /** The studies whose first visit of the month is on this day. */
-  firstVisitStudies: number;
-  /** True for any entry or visit, "not at home" included. */
-  hasActivity: boolean;
-}
-
-export interface PeriodActivity {
-  monthlyTotals: MonthTotals[];
-  /** Every day of a single month. Empty for a longer period. */
-  days: DayTotals[];
-}
-
-type DayCounts = Pick<DayTotals, 'date' | 'fieldMinutes' | 'creditMinutes' | 'placements' | 'returnVisits'>;
-
-const EMPTY_DAY = { fieldMinutes: 0, creditMinutes: 0, placements: 0, returnVisits: 0 };
-
-/** Returns every day of `month`. `studyVisits` has one item per person and day, in order of date. */
-export function buildDayTotals(
-  month: Month,
-  counts: DayCounts[],
-  studyVisits: { date: Day; returnVisitId: string }[],
-): DayTotals[] {
-  const countsByDate = new Map(counts.map((dayCounts) => [dayCounts.date, dayCounts]));
-  const daysByDate = new Map<Day, DayTotals>();
-  for (let dayNumber = 1, dayCount = countDaysInMonth(month); dayNumber <= dayCount; dayNumber++) {
-    const date = `${month}-${String(dayNumber).padStart(2, '0')}`;
-    const hasActivity = countsByDate.has(date);
-    daysByDate.set(date, {
-      date,
-      studies: 0,
-      firstVisitStudies: 0,
-      hasActivity,
-      ...(countsByDate.get(date) ?? EMPTY_DAY),
-    });
-  }
-  const countedIds = new Set<string>();
-  for (const { date, returnVisitId } of studyVisits) {
-    const day = daysByDate.get(date)!;
-    day.studies += 1;
-    if (!countedIds.has(returnVisitId)) day.firstVisitStudies += 1;
-    countedIds.add(returnVisitId);
-  }
-  return [...daysByDate.values()];
-}
-
-/** Like `getMetricValue`, but with all credit time. The bars and the calendar show this. */
-export function getUncappedValue(totals: MonthTotals | DayTotals, metric: GoalMetric): number {
-  if (metric === 'hours') return totals.fieldMinutes + totals.creditMinutes;
-  return metric === 'return_visits' ? totals.returnVisits : totals[metric];
-}
-
-/** Returns the part of a month's value that belongs to no day: typed totals, and visits of erased people. */
-export function calculateUndatedValue({ monthlyTotals, days }: PeriodActivity, metric: GoalMetric): number {
-  return days.reduce(
-    (value, day) => value - (metric === 'studies' ? day.firstVisitStudies : getUncappedValue(day, metric)),
-    getUncappedValue(monthlyTotals[0], metric),
-  );
-}
 
 /** Returns the period that contains `month`, of the newest goal that has one. */
 function findGoalPeriod(goals: Goal[], metric: GoalMetric, period: PeriodUnit, month: Month) {

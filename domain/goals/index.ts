@@ -5,6 +5,7 @@ export * from './goalInput';
 export * from './goalText';
 export * from './overview';
 export * from './pace';
+export * from './periodActivity';
 export * from './presets';
 export * from './progress';
 export * from './schedule';

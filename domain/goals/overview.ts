@@ -1,7 +1,7 @@
 import { addDays, addMonths, type Day, getMonthOf, getWeekday, listMonths, type Month } from '@/domain/dates';
 import { buildMonthTotals, type MonthTotals } from '@/domain/reports';
 
-import type { DayTotals, PeriodActivity } from './chartData';
+import { type DayCounts, type DayTotals, type PeriodActivity, sumDayMinutes } from './periodActivity';
 import { calculateForecast, type Forecast, type ForecastContext } from './forecast';
 import { getGoalStatus, getPeriodEndMonth, getValuesByMonth, type Goal } from './goal';
 import { calculatePace, type Pace } from './pace';
@@ -16,8 +16,8 @@ export interface GoalOverview extends ForecastContext {
   monthlyTotals: MonthTotals[];
   /** Every day of the current month. */
   days: DayTotals[];
-  /** Field and credit time on each day of the current month and week that has any. */
-  minutesByDay: Record<Day, number>;
+  /** The days of the current month and week that have activity. */
+  recentDayCounts: DayCounts[];
 }
 
 export interface GoalSummary {
@@ -91,10 +91,14 @@ export function getWeekStartDate(day: Day): Day {
 }
 
 /** Returns Monday to Sunday of the current week. */
-export function listWeekDays({ currentDate, schedule, minutesByDay }: GoalOverview) {
+export function listWeekDays({ currentDate, schedule, recentDayCounts }: GoalOverview) {
   const startDate = getWeekStartDate(currentDate);
   return listScheduledDays(schedule, startDate, addDays(startDate, 6)).map((scheduledDay, offset) => {
     const date = addDays(startDate, offset);
-    return { ...scheduledDay, date, loggedMinutes: minutesByDay[date] ?? 0 };
+    return {
+      ...scheduledDay,
+      date,
+      loggedMinutes: sumDayMinutes(recentDayCounts.find((counts) => counts.date === date)),
+    };
   });
 }

@@ -1,10 +1,7 @@
-import { goalSettings, selectAwayPeriods, selectDayCounts, selectGoals, selectStudyVisits } from '@/db/goals';
+import { selectDayTotals, selectGoalOverview, selectGoals } from '@/db/goals';
 import { selectMonthTotals } from '@/db/reports';
-import type { Database } from '@/db/schema';
-import { addMonths, getFirstDay, getLastDay, getMonthOf, type Month } from '@/domain/dates';
+import { addMonths, getMonthOf, type Month } from '@/domain/dates';
 import {
-  buildDayTotals,
-  getWeekStartDate,
   type Goal,
   type GoalOverview,
   type GoalPeriod,
@@ -26,35 +23,8 @@ export interface EarlierMonth {
   manualTotals: ManualTotals;
 }
 
-/** `counts` starts on the Monday of the month's first week. */
-async function readMonthDays(database: Database, month: Month) {
-  const range = { startDate: getFirstDay(month), endDate: getLastDay(month) };
-  const counts = await selectDayCounts(database, { ...range, startDate: getWeekStartDate(range.startDate) });
-  return { counts, days: buildDayTotals(month, counts, await selectStudyVisits(database, range)) };
-}
-
-export async function getGoalOverview(context: ServiceContext): Promise<GoalOverview> {
-  const { database } = context;
-  const currentDate = getToday(context);
-  const currentMonth = getMonthOf(currentDate);
-  const { homeGoalId, plannedMinutes } = await goalSettings.read(database);
-  const awayPeriods = await selectAwayPeriods(database, { startDate: getWeekStartDate(currentDate) });
-  const monthlyTotals = await selectMonthTotals(database, addMonths(currentMonth, -23), currentMonth);
-  const { counts, days } = await readMonthDays(database, currentMonth);
-  const minutesByDay = Object.fromEntries(
-    counts.map((day) => [day.date, day.fieldMinutes + day.creditMinutes]),
-  );
-  return {
-    currentDate,
-    goals: await selectGoals(database),
-    homeGoalId,
-    monthlyTotals,
-    currentTotals: monthlyTotals.at(-1)!,
-    days,
-    minutesByDay,
-    todayMinutes: minutesByDay[currentDate] ?? 0,
-    schedule: { plannedMinutes, awayPeriods },
-  };
+export function getGoalOverview(context: ServiceContext): Promise<GoalOverview> {
+  return selectGoalOverview(context.database, getToday(context));
 }
 
 export async function getGoalHistory(context: ServiceContext, goalId: string): Promise<GoalHistory | null> {
@@ -72,7 +42,7 @@ export async function getPeriodActivity(
 ): Promise<PeriodActivity> {
   return {
     monthlyTotals: await selectMonthTotals(database, startMonth, addMonths(startMonth, monthCount - 1)),
-    days: monthCount === 1 ? (await readMonthDays(database, startMonth)).days : [],
+    days: monthCount === 1 ? await selectDayTotals(database, startMonth) : [],
   };
 }
 
