@@ -28,13 +28,17 @@ function EarlierMonthsForm({ initialMonths }: { initialMonths: EarlierMonth[] })
   const [months] = useState(initialMonths);
   const saveManualTotals = useSaveManualTotals();
   const showToast = useShowToast();
+  const defaultValues = Object.fromEntries(
+    months.map(({ totals, manualTotals }) => [totals.month, toInput(manualTotals)]),
+  );
   const editor = useEditorForm({
     schema: totalsByMonthSchema,
-    defaultValues: Object.fromEntries(
-      months.map(({ totals, manualTotals }) => [totals.month, toInput(manualTotals)]),
-    ),
+    defaultValues,
     async save(inputsByMonth) {
-      await saveManualTotals(inputsByMonth);
+      const changedEntries = Object.entries(inputsByMonth).filter(([month, input]) =>
+        FIELD_NAMES.some((name) => input[name] !== defaultValues[month][name]),
+      );
+      await saveManualTotals(Object.fromEntries(changedEntries));
       showToast({ message: t('goals.earlierMonths.saved') });
     },
   });

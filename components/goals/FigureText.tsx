@@ -2,6 +2,9 @@ import { AppText } from '@/components/ui';
 import type { ColorName } from '@/constants/theme';
 
 const UNIT_VARIANTS = { display: 'strong', title: 'label', heading: 'small' } as const;
+const NO_BREAK_SPACE = '\u00a0';
+// Android applies a nested span's line height to the whole line, which would clip the digits.
+const INHERITED_LINE_HEIGHT = { lineHeight: undefined };
 
 interface FigureTextProps {
   /** A formatted number or duration, such as "12 h 30 min". */
@@ -26,7 +29,3 @@ export function FigureText({ text, variant, color }: FigureTextProps) {
     </AppText>
   );
 }
-
-const NO_BREAK_SPACE = '\u00a0';
-// Android applies a nested span's line height to the whole line, which would clip the digits.
-const INHERITED_LINE_HEIGHT = { lineHeight: undefined };

@@ -42,12 +42,12 @@ export const goals = {
     partYear: '{{n, number}} hours by August',
     partYearHint: 'If you began pioneering mid-year. Then {{n, number}} a year.',
     hints: {
-      studies: 'Help someone get to know the Bible',
+      studies: 'Help someone learn',
       return_visits: 'About one a week',
       placements: 'Leave something to read',
     },
     custom: 'Your own goal',
-    customHint: 'Hours, studies, return visits or placements',
+    customHint: 'Any target, by month or year',
     added: 'Goal added',
   },
   home: {

@@ -46,7 +46,8 @@ export function calculatePace({
   const dayCount = days.filter(({ isAway }) => !isAway).length || days.length;
   const remainingValue = Math.max(0, progress.targetValue - progress.actualValue);
   const surplus = progress.actualValue - progress.expectedValue;
-  const difference = Math.floor(Math.abs(surplus));
+  // A count is never ahead or behind by a fraction.
+  const difference = Math.abs(goal.metric === 'hours' ? Math.round(surplus) : Math.trunc(surplus));
 
   function getStatus(): Pace['status'] {
     if (remainingValue === 0) return 'met';

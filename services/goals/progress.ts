@@ -12,7 +12,7 @@ import type { ManualTotals, MonthTotals } from '@/domain/reports';
 import { getToday, type ServiceContext } from '@/services/context';
 import { getManualTotals } from '@/services/reports';
 
-export interface GoalHistory {
+interface GoalHistory {
   goal: Goal;
   /** Oldest first. */
   periods: GoalPeriod[];
