@@ -67,7 +67,8 @@ const selectMatchPage = prepareQuery<Page & { expression: string }, TextSchema>(
     .select(sql<string>`highlight(verseIndex, 0, ${MATCH_DELIMITER}, ${MATCH_DELIMITER})`.as('delimitedText'))
     .where(sql<boolean>`verseIndex MATCH ${bind('expression')}`)
     .orderBy('verseIndex.rowid')
-    .limit(bind('limit'))
+    // SQLite recompiles a statement on every execution when its LIMIT is a bare parameter.
+    .limit(sql<number>`${bind('limit')} + 0`)
     .offset(bind('offset')),
 );
 
