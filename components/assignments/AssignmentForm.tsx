@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { DateTimeField, FormScreen, TextField, useEditorForm } from '@/components/form';
@@ -6,8 +7,10 @@ import { t } from '@/constants/text';
 import { type AssignmentInput, assignmentSchema } from '@/domain/assignments';
 import { daySchema } from '@/domain/validation';
 import { useAssignableMembers, useSaveAssignment } from '@/hooks/assignments';
+import { useToday } from '@/hooks/core';
 
 import { AssigneeField } from './AssigneeField';
+import { buildAssigneeOptions } from './assigneeOptions';
 import { ConflictWarning } from './ConflictWarning';
 import { ReminderOffsetField } from './ReminderOffsetField';
 
@@ -21,6 +24,8 @@ export function AssignmentForm({ assignmentId, defaultValues, recentTitles = [] 
   const saveAssignment = useSaveAssignment();
   const showToast = useShowToast();
   const { data: members, isError, refetch } = useAssignableMembers();
+  const today = useToday();
+  const memberOptions = useMemo(() => buildAssigneeOptions(members ?? [], today), [members, today]);
   const editor = useEditorForm({
     schema: assignmentSchema,
     defaultValues,
@@ -59,14 +64,14 @@ export function AssignmentForm({ assignmentId, defaultValues, recentTitles = [] 
         control={control}
         name="memberId"
         label={t('assignments.fields.member')}
-        members={members ?? []}
+        members={memberOptions}
         excludedId={assistantId}
       />
       <AssigneeField
         control={control}
         name="assistantId"
         label={t('assignments.fields.assistant')}
-        members={members ?? []}
+        members={memberOptions}
         excludedId={memberId}
       />
       <DateTimeField control={control} name="date" mode="date" label={t('assignments.fields.date')} />
