@@ -64,7 +64,7 @@ function TemplateForm({ template }: { template: ReportTemplate }) {
         <Card>
           <AppText>
             {buildReportText(
-              { month, role: 'publisher', figures: EXAMPLE_FIGURES },
+              { month, role: 'publisher', figures: EXAMPLE_FIGURES, carriedInMinutes: 0 },
               { reporterName, hiddenLines },
             )}
           </AppText>

@@ -49,6 +49,7 @@ const commentLineArbitrary = fc.oneof(
 const reportArbitrary = fc.record({
   month: fc.nat(60).map((age) => addMonths(CURRENT_MONTH, -age)),
   role: fc.constantFrom(...ROLES),
+  carriedInMinutes: fc.constant(0),
   figures: fc
     .record({
       participated: fc.boolean(),

@@ -25,7 +25,7 @@ export const reportTemplateSchema = z.object({
 
 export type ReportTemplate = z.output<typeof reportTemplateSchema>;
 
-type ReportContent = Pick<MonthReport, 'month' | 'role' | 'figures'>;
+type ReportContent = Pick<MonthReport, 'month' | 'role' | 'figures' | 'carriedInMinutes'>;
 
 function formatHours(totalMinutes: number, isRemainderCarried: boolean): string {
   const hours = Math.floor(totalMinutes / 60);
@@ -44,9 +44,11 @@ export function formatReportValue(figures: ReportFigures, line: ReportLine): str
   return String(figures[line]);
 }
 
-function hasContent({ role, figures }: ReportContent, line: ReportLine): boolean {
+function hasContent({ role, figures, carriedInMinutes }: ReportContent, line: ReportLine): boolean {
   if (line === 'participated' || line === 'studies') return true;
-  if (line === 'hours') return figures.minutes > 0 || role !== 'publisher';
+  // Minutes that are carried in and straight out again are not time logged in this month.
+  if (line === 'hours')
+    return role !== 'publisher' || figures.minutes > Math.min(carriedInMinutes, figures.carriedOutMinutes);
   return Boolean(line === 'credit' ? figures.creditMinutes : figures[line]);
 }
 

@@ -77,6 +77,8 @@ test('carrying holds for later months, passes through empty ones, and stops when
     '2026-12': { minutes: 30 },
   });
   await setCarryOver(context, '2026-10', true);
+  expect(await readReportLines('2026-10')).toContain('Hours: 0 (40 min carried over)');
+  expect(await readReportLines('2026-11')).toEqual(['Shared in the ministry: No', 'Bible studies: 0']);
   expect(await readReportLines('2026-12')).toContain('Hours: 1 (10 min carried over)');
   await setCarryOver(context, '2026-12', false);
   expect(await readReportLines('2026-12')).toContain('Hours: 1 (and 10 min)');
