@@ -1,3 +1,4 @@
 export * from './monthlyChanges';
 export * from './monthRecords';
+export * from './reportSources';
 export * from './totals';

@@ -5,7 +5,7 @@ import { prepareQuery } from '@/db/queries';
 import type { Database } from '@/db/schema';
 import { createSettingStore } from '@/db/settings';
 import type { Day, Month } from '@/domain/dates';
-import { type MonthReport, type ReportFigures, reportTemplateSchema } from '@/domain/reports';
+import { type ReportFigures, reportTemplateSchema } from '@/domain/reports';
 
 import type { ReportTables } from './tables';
 
@@ -25,31 +25,6 @@ export async function upsertMonthRecord(
     .values({ ...changes, month })
     .onConflict((conflict) => conflict.doUpdateSet(changes))
     .execute();
-}
-
-const selectSubmittedReport = prepareQuery<{ month: Month }>()((builder, bind) =>
-  builder
-    .selectFrom('submittedReports')
-    .select([
-      'participated',
-      'minutes',
-      'carriedOutMinutes',
-      'creditMinutes',
-      'studies',
-      'returnVisits',
-      'placements',
-      'videos',
-      'comment',
-      'submittedDate',
-    ])
-    .where('month', '=', bind('month')),
-);
-
-export async function selectSubmission(database: Database, month: Month): Promise<MonthReport['submission']> {
-  const [row] = await selectSubmittedReport(database, { month });
-  if (!row) return null;
-  const { submittedDate, ...figures } = row;
-  return { submittedDate, figures: { ...figures, participated: row.participated === 1 } };
 }
 
 /** Updating a submission keeps its first `submittedDate`, so a correction does not make it late. */

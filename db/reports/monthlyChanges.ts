@@ -8,10 +8,6 @@ export const selectRoleChanges = prepareQuery()((builder) =>
   builder.selectFrom('roleChanges').select(['month', 'role as value']).orderBy('month'),
 );
 
-export const selectCarryOverChanges = prepareQuery()((builder) =>
-  builder.selectFrom('carryOverChanges').select(['month', 'isEnabled as value']).orderBy('month'),
-);
-
 export async function upsertRoleChange(database: Database, month: Month, role: Role): Promise<void> {
   await database
     .insertInto('roleChanges')

@@ -1,7 +1,12 @@
-import { getMonthNumber, type Month, SERVICE_YEAR_START_MONTH_NUMBER } from '@/domain/dates';
+import {
+  getMonthNumber,
+  getYearStartMonth,
+  type Month,
+  SERVICE_YEAR_START_MONTH_NUMBER,
+} from '@/domain/dates';
 import { isFullTimeRole, type Role } from '@/domain/roles';
 
-import type { MonthlyChange } from './monthTotals';
+import { getValueInMonth, type MonthlyChange } from './monthTotals';
 
 const CREDIT_CAP_MINUTES = 55 * 60;
 
@@ -37,9 +42,9 @@ export function canCarryOut({ month, role }: Pick<MonthTime, 'month' | 'role'>):
   return !isFullTimeRole(role) || getMonthNumber(month) !== SERVICE_YEAR_START_MONTH_NUMBER - 1;
 }
 
-/** `monthlyTotals` must be consecutive months. Nothing is carried into the first. */
-export function calculateMonthReports(monthlyTotals: MonthTime[]): ReportedTime[] {
-  let carriedOutMinutes = 0;
+/** `monthlyTotals` must be consecutive months. `initialCarriedMinutes` is carried into the first. */
+export function calculateMonthReports(monthlyTotals: MonthTime[], initialCarriedMinutes = 0): ReportedTime[] {
+  let carriedOutMinutes = initialCarriedMinutes;
   return monthlyTotals.map((totals) => {
     const carriedInMinutes = carriedOutMinutes;
     const availableMinutes = totals.fieldMinutes + carriedInMinutes;
@@ -57,7 +62,20 @@ export function calculateMonthReports(monthlyTotals: MonthTime[]): ReportedTime[
 }
 
 /** Returns the first month of the unbroken run of carrying that reaches `month`, or `month` if there is none. */
-export function getCarryStartMonth(carryOverChanges: MonthlyChange<0 | 1>[], month: Month): Month {
+export function getCarryStartMonth(
+  carryOverChanges: MonthlyChange<0 | 1>[],
+  roleChanges: MonthlyChange<Role>[],
+  month: Month,
+): Month {
   const earlierChanges = carryOverChanges.filter((change) => change.month < month);
-  return earlierChanges[earlierChanges.findLastIndex((change) => change.value === 0) + 1]?.month ?? month;
+  let startMonth =
+    earlierChanges[earlierChanges.findLastIndex((change) => change.value === 0) + 1]?.month ?? month;
+  // The run also restarts at the last service year that began after a month of a full-time role.
+  const earlierRoles = roleChanges.filter((change) => change.month < month);
+  for (const [index, change] of earlierRoles.entries()) {
+    const yearStartMonth = getYearStartMonth(earlierRoles[index + 1]?.month ?? month);
+    if (isFullTimeRole(change.value) && yearStartMonth > change.month && yearStartMonth > startMonth)
+      startMonth = yearStartMonth;
+  }
+  return startMonth;
 }

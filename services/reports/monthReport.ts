@@ -1,9 +1,8 @@
 import {
   deleteSubmission,
-  selectCarryOverChanges,
-  selectMonthRecord,
+  selectFieldMinutesSum,
   selectMonthTotals,
-  selectSubmission,
+  selectReportSources,
   upsertSubmission,
 } from '@/db/reports';
 import type { Database } from '@/db/schema';
@@ -31,16 +30,23 @@ export async function getMonthTotals(context: ServiceContext, month: Month): Pro
   return (await listMonthTotals(context, month, month))[0];
 }
 
+/** An unbroken run from `startMonth` reports only whole hours, so it carries the remainder of its sum. */
+async function readCarriedInMinutes(database: Database, startMonth: Month, month: Month): Promise<number> {
+  if (startMonth === month) return 0;
+  const [{ fieldMinutes }] = await selectFieldMinutesSum(database, { startMonth, endMonth: month });
+  return fieldMinutes % 60;
+}
+
 async function readMonthReport(database: Database, month: Month): Promise<MonthReport> {
-  const carryOverChanges = await selectCarryOverChanges(database);
-  const isCarryOverEnabled = (carryMonth: Month) => getValueInMonth(carryOverChanges, carryMonth, 0) === 1;
-  const monthlyTotals = await selectMonthTotals(database, getCarryStartMonth(carryOverChanges, month), month);
+  const { totals, roleChanges, carryOverChanges, comment, isMarkedParticipated, submission } =
+    await selectReportSources(database, month);
   const { role, participated, fieldMinutes, creditMinutes, studies, returnVisits, placements, videos } =
-    monthlyTotals.at(-1)!;
-  const { carriedInMinutes, carriedOutMinutes } = calculateMonthReports(
-    monthlyTotals.map((totals) => ({ ...totals, isCarryOverEnabled: isCarryOverEnabled(totals.month) })),
-  ).at(-1)!;
-  const [record] = await selectMonthRecord(database, { month });
+    totals;
+  const isCarryOverEnabled = getValueInMonth(carryOverChanges, month, 0) === 1;
+  const [{ carriedInMinutes, carriedOutMinutes }] = calculateMonthReports(
+    [{ month, role, fieldMinutes, creditMinutes, isCarryOverEnabled }],
+    await readCarriedInMinutes(database, getCarryStartMonth(carryOverChanges, roleChanges, month), month),
+  );
   return {
     month,
     role,
@@ -53,12 +59,12 @@ async function readMonthReport(database: Database, month: Month): Promise<MonthR
       returnVisits,
       placements,
       videos,
-      comment: record?.comment ?? '',
+      comment,
     },
     carriedInMinutes,
-    isCarryOverEnabled: isCarryOverEnabled(month),
-    isMarkedParticipated: record?.isMarkedParticipated === 1,
-    submission: await selectSubmission(database, month),
+    isCarryOverEnabled,
+    isMarkedParticipated,
+    submission,
   };
 }
 
@@ -68,12 +74,12 @@ export function getMonthReport({ database }: ServiceContext, month: Month): Prom
 
 export async function getDefaultReportMonth(context: ServiceContext): Promise<Month> {
   const currentDate = getToday(context);
-  const reportingMonth = getReportingMonth(currentDate);
+  const { totals, submission } = await selectReportSources(context.database, getReportingMonth(currentDate));
   return getPersonalReportMonth({
     currentDate,
     onboardedDate: (await generalSettings.read(context.database)).onboardedDate ?? currentDate,
-    counts: await getMonthTotals(context, reportingMonth),
-    isSubmitted: (await selectSubmission(context.database, reportingMonth)) !== null,
+    counts: totals,
+    isSubmitted: submission !== null,
   });
 }
 

@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import { hasChangedSinceSubmission } from '@/domain/reports';
+import fc from 'fast-check';
+
+import { listMonths } from '@/domain/dates';
+import { calculateMonthReports, hasChangedSinceSubmission } from '@/domain/reports';
+import { ROLES } from '@/domain/roles';
 import { saveEntry } from '@/services/activity';
 import { updateSettings } from '@/services/settings';
 import { createTestContext } from '@/tests/support/testContext';
@@ -83,6 +87,30 @@ test('carrying holds for later months, passes through empty ones, and stops when
   await setCarryOver(context, '2026-12', false);
   expect(await readReportLines('2026-12')).toContain('Hours: 1 (and 10 min)');
   expect((await getMonthReport(context, '2027-01')).carriedInMinutes).toBe(0);
+});
+
+test('the minutes carried in equal those of a month-by-month calculation', async () => {
+  const months = listMonths('2024-07', '2026-10');
+  await saveManualTotals(context, Object.fromEntries(months.map((month) => [month, { minutes: 7 }])));
+  const changeArbitrary = fc.record({
+    role: fc.constantFrom(undefined, undefined, undefined, ...ROLES),
+    isEnabled: fc.constantFrom(undefined, undefined, undefined, undefined, true, true, false),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(changeArbitrary, { maxLength: 18, size: 'max' }), async (changes) => {
+      for (const [index, { role, isEnabled }] of changes.entries()) {
+        if (role) await setRole(context, { role, month: months[index] });
+        if (isEnabled !== undefined) await setCarryOver(context, months[index], isEnabled);
+      }
+      const reports = await Promise.all(months.map((month) => getMonthReport(context, month)));
+      const expectedReports = calculateMonthReports(
+        reports.map((report) => ({ ...report, fieldMinutes: 7, creditMinutes: 0 })),
+      );
+      const getCarriedInMinutes = (report) => report.carriedInMinutes;
+      expect(reports.map(getCarriedInMinutes)).toEqual(expectedReports.map(getCarriedInMinutes));
+    }),
+    { numRuns: 20 },
+  );
 });
 
 test('a submission keeps the figures as sent until it is updated or undone', async () => {
