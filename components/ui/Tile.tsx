@@ -42,6 +42,6 @@ export function Tile({ icon, label, value, tone = 'accent', onPress }: TileProps
 
 const styles = StyleSheet.create({
   cell: { flex: 1 },
-  card: { flexGrow: 1, gap: 0, paddingVertical: SPACING.md, paddingHorizontal: 10 },
+  card: { flexGrow: 1, gap: 0, paddingVertical: SPACING.md, paddingHorizontal: SPACING.sm },
   figure: { justifyContent: 'space-between' },
 });
