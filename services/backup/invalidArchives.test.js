@@ -109,7 +109,15 @@ test('authentic archives with invalid content are refused and leave no staging f
     texts[`tables/${tableName}.jsonl`] = JSON.stringify(row);
     texts['manifest.json'] = texts['manifest.json'].replace(`"${tableName}":0`, `"${tableName}":1`);
   };
-  const visit = { id: 'v', date: '2027-01-01', outcome: 'visited', isStudy: 0, note: '', entryId: null };
+  const visit = {
+    id: 'v',
+    date: '2027-01-01',
+    outcome: 'visited',
+    isStudy: 0,
+    note: '',
+    entryId: null,
+    isEntryOnly: 0,
+  };
   const edits = {
     checkConstraint: editRow({ minutes: 1441 }),
     wrongType: editRow({ videos: 'many' }),
