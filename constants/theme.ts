@@ -14,6 +14,8 @@ const COMMON_COLORS = {
   onHeader: '#ffffff',
   onHeaderSecondary: '#c5d0e6',
   headerControl: 'rgba(255, 255, 255, 0.12)',
+  /** Behind users' images, which may be transparent. */
+  paper: '#ffffff',
   backdrop: 'rgba(0, 0, 0, 0.55)',
 };
 

@@ -1,15 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
 import { MODULE_ICONS } from '@/components/settings/moduleIcons';
-import { EmptyState, Screen } from '@/components/ui';
+import { TerritoryRow } from '@/components/territories/TerritoryRow';
+import { Button, EmptyState, Screen, SearchBar, VirtualList } from '@/components/ui';
 import { t } from '@/constants/text';
+import { useTerritories } from '@/hooks/territories';
 
 export function TerritoriesScreen() {
-  const title = t('settings.modules.territories.title');
+  const navigation = useNavigation();
+  const [searchQuery, setSearchQuery] = useState('');
+  const territoriesQuery = useTerritories(searchQuery);
+  const emptyKey = searchQuery ? 'noMatch' : 'empty';
   return (
-    <Screen kind="tab" title={title}>
-      <EmptyState
-        icon={MODULE_ICONS.territories}
-        title={title}
-        message={t('settings.modules.territories.hint')}
+    <Screen
+      kind="tab"
+      title={t('settings.modules.territories.title')}
+      isScrollable={false}
+      toolbar={<SearchBar label={t('territories.search')} value={searchQuery} onChange={setSearchQuery} />}
+      footer={
+        <Button icon="add" label={t('territories.add')} onPress={() => navigation.navigate('NewTerritory')} />
+      }
+    >
+      <VirtualList
+        query={territoriesQuery}
+        keyExtractor={(territory) => territory.id}
+        renderItem={({ item }) => <TerritoryRow territory={item} />}
+        emptyState={
+          <EmptyState
+            icon={MODULE_ICONS.territories}
+            title={t(`territories.${emptyKey}.title`)}
+            message={t(`territories.${emptyKey}.message`)}
+          />
+        }
       />
     </Screen>
   );

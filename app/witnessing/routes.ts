@@ -1,5 +1,13 @@
 import type { ScreenGetters } from '@/app/navigation/screenTypes';
 
-export type WitnessingRoutes = Record<never, never>;
+import { EditWitnessPointScreen, NewWitnessPointScreen } from './EditorScreens';
 
-export const witnessingScreens: ScreenGetters<WitnessingRoutes> = {};
+export interface WitnessingRoutes {
+  NewWitnessPoint: undefined;
+  EditWitnessPoint: { witnessPointId: string };
+}
+
+export const witnessingScreens: ScreenGetters<WitnessingRoutes> = {
+  NewWitnessPoint: () => NewWitnessPointScreen,
+  EditWitnessPoint: () => EditWitnessPointScreen,
+};

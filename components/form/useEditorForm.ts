@@ -20,6 +20,8 @@ interface EditorOptions<Input extends FieldValues> {
   /** The schema that the service also parses with. */
   schema: z.ZodType<unknown, Input>;
   defaultValues: DefaultValues<NoInfer<Input>>;
+  /** Unsaved state outside the form's values, which also makes leaving ask first. */
+  hasExternalChanges?: boolean;
   /** Receives the values as typed. The screen closes when it resolves. */
   save(input: NoInfer<Input>): Promise<unknown>;
 }
@@ -36,13 +38,14 @@ export interface EditorState {
 export function useEditorForm<Input extends FieldValues>({
   schema,
   defaultValues,
+  hasExternalChanges = false,
   save,
 }: EditorOptions<Input>): EditorState & UseFormReturn<Input> {
   const { haptics } = usePlatform();
   const form = useForm<Input>({ defaultValues, resolver: zodResolver(schema, undefined, { raw: true }) });
   const { isDirty, isSubmitting, isSubmitted, errors } = form.formState;
   const [saveErrorMessage, setSaveErrorMessage] = useState<string | null>(null);
-  const close = useDiscardGuard(isDirty);
+  const close = useDiscardGuard(isDirty || hasExternalChanges);
   // Stays true after a successful save, because the form accepts presses while it animates out.
   const hasSaveStartedRef = useRef(false);
 

@@ -26,6 +26,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** False when the content scrolls by itself. */
   isScrollable?: boolean;
+  /** Lets content that is not scrollable exceed `MAX_CONTENT_WIDTH`. */
+  isFullWidth?: boolean;
 }
 
 function NavigationButton({ kind }: { kind: 'stack' | 'tab' }) {
@@ -51,6 +53,7 @@ export function Screen({
   toolbar,
   footer,
   isScrollable = true,
+  isFullWidth = false,
   children,
 }: PropsWithChildren<ScreenProps>) {
   const { colors } = useTheme();
@@ -93,7 +96,7 @@ export function Screen({
             {children}
           </KeyboardAwareScrollView>
         ) : (
-          <View style={[styles.fill, styles.column]}>{children}</View>
+          <View style={[styles.fill, !isFullWidth && styles.column]}>{children}</View>
         )}
       </View>
       {footer ? (

@@ -1,6 +1,6 @@
 export const territories = {
   add: 'Add a territory',
-  search: 'Search by number or name',
+  search: 'Search territories',
   numberedTitle: 'Territory {{number}}',
   lastWorked: 'Last worked: {{date}}',
   neverWorked: 'Not worked yet',
@@ -27,11 +27,13 @@ export const territories = {
   editor: {
     newTitle: 'New territory',
     editTitle: 'Edit territory',
-    details: 'Details',
+    progress: 'Check-out and check-in',
     saved: 'Territory saved',
   },
   detail: {
     title: 'Territory',
+    record: 'Dates and notes',
+    noDate: 'Not yet',
     delete: 'Delete territory',
     deleteTitle: 'Delete territory {{number}}?',
     deleteMessage: 'Its maps and notes will be deleted from Sheaf too. This cannot be undone.',

@@ -1,6 +1,6 @@
 export const witnessing = {
   add: 'Add a point',
-  search: 'Search by name, place or person',
+  search: 'Search places or people',
   kinds: { place: 'Place', cart: 'Cart' },
   empty: {
     title: 'Plan your public witnessing',

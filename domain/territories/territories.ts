@@ -7,7 +7,9 @@ import { daySchema, noteSchema, optionalNameSchema } from '@/domain/validation';
 export const TERRITORY_STATUSES = ['available', 'checked_out', 'completed'] as const;
 export type TerritoryStatus = (typeof TERRITORY_STATUSES)[number];
 
-export const MAX_TERRITORY_NUMBER_LENGTH = 20;
+export const TERRITORY_DATE_FIELDS = ['checkedOutAt', 'checkedInAt', 'lastWorkedAt'] as const;
+
+const MAX_TERRITORY_NUMBER_LENGTH = 20;
 
 /** The status, and the dates of the latest check-out. */
 export interface TerritoryProgress {

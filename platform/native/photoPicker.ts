@@ -22,8 +22,13 @@ async function encodePhoto(
   try {
     sourceImage = await manipulator.renderAsync().catch(() => null);
     if (!sourceImage) return null;
-    resizedImage = await manipulator.resize(getOutputSize(sourceImage)).renderAsync();
-    const output = await resizedImage.saveAsync({ format: SAVE_FORMATS[mimeType], compress: quality });
+    const size = getOutputSize(sourceImage);
+    if (size.width !== sourceImage.width || size.height !== sourceImage.height)
+      resizedImage = await manipulator.resize(size).renderAsync();
+    const output = await (resizedImage ?? sourceImage).saveAsync({
+      format: SAVE_FORMATS[mimeType],
+      compress: quality,
+    });
     outputFile = new File(output.uri);
     return { mimeType, bytes: await outputFile.bytes(), width: output.width, height: output.height };
   } finally {
