@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { AppText, Card, Column, DetailList, IconButton, Row, ValueRow } from '@/components/ui';
+import { AppText, Card, Column, DetailList, IconButton, ListCard, Row, ValueRow } from '@/components/ui';
 import { t } from '@/constants/text';
 import { formatDay } from '@/domain/dates';
 import { type Territory, TERRITORY_DATE_FIELDS } from '@/domain/territories';
@@ -28,8 +28,8 @@ export function TerritoryHeading({ territory }: { territory: Territory }) {
 /** The dates and the notes. */
 export function TerritoryCard({ territory }: { territory: Territory }) {
   return (
-    <Card>
-      <Column gap="none">
+    <>
+      <ListCard>
         {TERRITORY_DATE_FIELDS.map((fieldName) => {
           const date = territory[fieldName];
           return (
@@ -40,8 +40,12 @@ export function TerritoryCard({ territory }: { territory: Territory }) {
             />
           );
         })}
-      </Column>
-      <DetailList details={[[t('territories.fields.notes'), territory.notes]]} />
-    </Card>
+      </ListCard>
+      {territory.notes ? (
+        <Card>
+          <DetailList details={[[t('territories.fields.notes'), territory.notes]]} />
+        </Card>
+      ) : null}
+    </>
   );
 }

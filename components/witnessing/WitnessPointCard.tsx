@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Card, Column, Divider, Icon, IconBadge, Row, Touchable } from '@/components/ui';
 import { t } from '@/constants/text';
+import { SPACING } from '@/constants/theme';
 import { formatTime, formatWeekday } from '@/domain/dates';
 import type { WitnessPoint, WitnessSlot } from '@/domain/witnessing';
 import { joinDetails } from '@/utils/text';
@@ -15,7 +16,7 @@ function SlotRow({ slot: { weekday, startTime, endTime, assignee } }: { slot: Wi
       <AppText variant="label" color="accent" style={styles.weekday}>
         {formatWeekday(weekday, 'weekdayShort')}
       </AppText>
-      <Row isFlexible canWrap style={styles.slotDetails}>
+      <Row gap="none" isFlexible canWrap style={styles.slotDetails}>
         <AppText variant="label">
           {t('witnessing.slots.timeRange', { start: formatTime(startTime), end: formatTime(endTime) })}
         </AppText>
@@ -62,6 +63,6 @@ export function WitnessPointCard({ point }: { point: WitnessPoint }) {
 
 const styles = StyleSheet.create({
   weekday: { minWidth: 40 },
-  slotDetails: { rowGap: 0 },
+  slotDetails: { columnGap: SPACING.md },
   assignee: { flexShrink: 1 },
 });
