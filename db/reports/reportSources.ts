@@ -3,12 +3,12 @@ import { sql } from '@/db/kysely';
 import { prepareQuery } from '@/db/queries';
 import type { Database } from '@/db/schema';
 import type { Month } from '@/domain/dates';
-import type { MonthReport } from '@/domain/reports';
+import { buildMonthTotals, type MonthReport } from '@/domain/reports';
 
-import { selectMonthTotals } from './totals';
+import { buildTotalsQueries, toMonthCounts } from './totals';
 
 const selectReportRows = prepareBatchQuery<{ month: Month }>()((builder, bind) => ({
-  roleChanges: builder.selectFrom('roleChanges').select(['month', 'role as value']).orderBy('month'),
+  ...buildTotalsQueries(builder, bind('month'), bind('month')),
   carryOverChanges: builder
     .selectFrom('carryOverChanges')
     .select(['month', 'isEnabled as value'])
@@ -40,11 +40,13 @@ function toSubmission({ submittedDate, ...figures }: SubmissionRow): MonthReport
   return { submittedDate, figures: { ...figures, participated: figures.participated === 1 } };
 }
 
-/** Reads everything that the report of `month` needs except the minutes carried in. */
+/** Reads, in one statement, everything that the report of `month` needs except the minutes carried in. */
 export async function selectReportSources(database: Database, month: Month) {
-  const { roleChanges, carryOverChanges, records, submissions } = await selectReportRows(database, { month });
+  const { rows, roleChanges, carryOverChanges, records, submissions } = await selectReportRows(database, {
+    month,
+  });
   return {
-    totals: (await selectMonthTotals(database, month, month))[0],
+    totals: buildMonthTotals([month], rows.map(toMonthCounts), roleChanges)[0],
     roleChanges,
     carryOverChanges,
     comment: records[0]?.comment ?? '',

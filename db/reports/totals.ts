@@ -1,25 +1,46 @@
+import type { Expression, Selectable } from 'kysely';
+
 import { prepareBatchQuery } from '@/db/batchQuery';
 import type { Database } from '@/db/schema';
 import { listMonths, type Month } from '@/domain/dates';
-import { buildMonthTotals, type MonthTotals } from '@/domain/reports';
+import { buildMonthTotals, type MonthCounts, type MonthTotals } from '@/domain/reports';
 
-const selectMonthRows = prepareBatchQuery<{ startMonth: Month; endMonth: Month }>()((builder, bind) => ({
-  rows: builder
-    .selectFrom('derivedMonthTotals')
-    .select([
-      'month',
-      'fieldMinutes',
-      'creditMinutes',
-      'placements',
-      'videos',
-      'studies',
-      'returnVisits',
-      'participationCount',
-    ])
-    .where('month', '>=', bind('startMonth'))
-    .where('month', '<=', bind('endMonth')),
-  roleChanges: builder.selectFrom('roleChanges').select(['month', 'role as value']).orderBy('month'),
-}));
+import type { ReportTables } from './tables';
+
+/** Returns the selects of a batch query whose results `buildMonthTotals` combines. */
+export function buildTotalsQueries(
+  builder: Database,
+  startMonth: Expression<Month>,
+  endMonth: Expression<Month>,
+) {
+  return {
+    rows: builder
+      .selectFrom('derivedMonthTotals')
+      .select([
+        'month',
+        'fieldMinutes',
+        'creditMinutes',
+        'placements',
+        'videos',
+        'studies',
+        'returnVisits',
+        'participationCount',
+      ])
+      .where('month', '>=', startMonth)
+      .where('month', '<=', endMonth),
+    roleChanges: builder.selectFrom('roleChanges').select(['month', 'role as value']).orderBy('month'),
+  };
+}
+
+export function toMonthCounts(row: Selectable<ReportTables['derivedMonthTotals']>): MonthCounts {
+  const { month, fieldMinutes, creditMinutes, placements, videos, studies, returnVisits } = row;
+  const participated = row.participationCount + fieldMinutes + studies + returnVisits > 0;
+  return { month, fieldMinutes, creditMinutes, placements, videos, studies, returnVisits, participated };
+}
+
+const selectMonthRows = prepareBatchQuery<{ startMonth: Month; endMonth: Month }>()((builder, bind) =>
+  buildTotalsQueries(builder, bind('startMonth'), bind('endMonth')),
+);
 
 /** Returns every month from `startMonth` through `endMonth`. Home, reports, goals and charts all read these. */
 export async function selectMonthTotals(
@@ -28,26 +49,5 @@ export async function selectMonthTotals(
   endMonth: Month,
 ): Promise<MonthTotals[]> {
   const { rows, roleChanges } = await selectMonthRows(database, { startMonth, endMonth });
-  const counts = rows.map(
-    ({
-      month,
-      fieldMinutes,
-      creditMinutes,
-      placements,
-      videos,
-      studies,
-      returnVisits,
-      participationCount,
-    }) => ({
-      month,
-      fieldMinutes,
-      creditMinutes,
-      placements,
-      videos,
-      studies,
-      returnVisits,
-      participated: participationCount + fieldMinutes + studies + returnVisits > 0,
-    }),
-  );
-  return buildMonthTotals(listMonths(startMonth, endMonth), counts, roleChanges);
+  return buildMonthTotals(listMonths(startMonth, endMonth), rows.map(toMonthCounts), roleChanges);
 }
