@@ -10,7 +10,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ThemeProvider } from '@/components/ui';
-import { PlatformContext, useDeviceTimeFormat } from '@/hooks/core';
+import { PlatformContext, useDeviceTimeSettings } from '@/hooks/core';
 import type { Platform } from '@/platform';
 
 import { LockGate } from './lock/LockGate';
@@ -27,7 +27,7 @@ const FONT_SOURCES = {
 };
 
 export function App({ platform }: { platform: Platform }) {
-  useDeviceTimeFormat(platform);
+  useDeviceTimeSettings(platform);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   if (!areFontsLoaded && !fontError) return null;
   return (

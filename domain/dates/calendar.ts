@@ -1,5 +1,4 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { lightFormat } from 'date-fns/lightFormat';
 
 /** `YYYY-MM-DD`. Calendar values are text, so they sort as text and have no time zone. */
 export type Day = string;
@@ -9,14 +8,6 @@ export type Month = string;
 export type LocalDateTime = string;
 
 const DAY_MS = 86_400_000;
-
-export function toDay(instant: Date): Day {
-  return lightFormat(instant, 'yyyy-MM-dd');
-}
-
-export function toLocalDateTime(instant: Date): LocalDateTime {
-  return lightFormat(instant, "yyyy-MM-dd'T'HH:mm");
-}
 
 export function getDayOf(dateTime: LocalDateTime): Day {
   return dateTime.slice(0, 10);

@@ -9,7 +9,9 @@ import {
   getWeekday,
   getYearStartMonth,
   listMonths,
+  resetTimeZone,
   setTimeFormat,
+  toDay,
 } from '.';
 
 test.each([
@@ -54,4 +56,17 @@ test('formatTime follows the 24-hour setting over the locale', () => {
   expect(formatTime('12:30')).toMatch(/^12:30\spm$/i);
   setTimeFormat(null);
   expect(formatTime('13:30')).toBe(localeText);
+});
+
+test.each([
+  ['Pacific/Auckland', '2026-09-01'],
+  ['Pacific/Honolulu', '2026-08-31'],
+])('toDay follows the system to %s while Date keeps its zone', (timeZone, expectedDay) => {
+  const { DateTimeFormat } = Intl;
+  const constructorSpy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((locale, options) => new DateTimeFormat(locale, { ...options, timeZone }));
+  resetTimeZone();
+  expect(toDay(new Date('2026-08-31T12:30Z'))).toBe(expectedDay);
+  constructorSpy.mockRestore();
 });

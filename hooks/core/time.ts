@@ -1,6 +1,13 @@
 import { useCallback, useLayoutEffect, useSyncExternalStore } from 'react';
 
-import { type Day, type LocalDateTime, setTimeFormat, toDay, toLocalDateTime } from '@/domain/dates';
+import {
+  type Day,
+  type LocalDateTime,
+  resetTimeZone,
+  setTimeFormat,
+  toDay,
+  toLocalDateTime,
+} from '@/domain/dates';
 import type { Platform } from '@/platform';
 
 import { usePlatform } from './contexts';
@@ -39,11 +46,14 @@ export function useCurrentDateTime(): LocalDateTime {
   return useClockValue(toLocalDateTime);
 }
 
-/** Applies the device's 24-hour setting at launch and whenever the app state changes. */
-export function useDeviceTimeFormat({ clock, appState }: Platform): void {
+/** Applies the device's time zone and 24-hour setting at launch and whenever the app state changes. */
+export function useDeviceTimeSettings({ clock, appState }: Platform): void {
   useLayoutEffect(() => {
-    const applySetting = () => setTimeFormat(clock.uses24HourClock());
-    applySetting();
-    return appState.subscribe(applySetting);
+    function applySettings() {
+      resetTimeZone();
+      setTimeFormat(clock.uses24HourClock());
+    }
+    applySettings();
+    return appState.subscribe(applySettings);
   }, [clock, appState]);
 }

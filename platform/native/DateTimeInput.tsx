@@ -1,10 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useState } from 'react';
 import { AppState, Keyboard, Platform, Pressable, View } from 'react-native';
 
 import type { DateTimeInputProps } from '@/platform/pickers';
+import { getDeviceTimeZone } from '@/utils/timeZone';
 
 /** Opens a dialog on Android and expands an inline picker on iOS. */
 export function DateTimeInput({
@@ -19,14 +18,6 @@ export function DateTimeInput({
   children,
 }: DateTimeInputProps) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const selectedValue = value ?? defaultValue;
-  const pickerProps = {
-    mode,
-    value: parseISO(mode === 'date' ? `${selectedValue}T12:00` : `2026-01-15T${selectedValue}`),
-    maximumDate: maximumDate ? parseISO(`${maximumDate}T23:59`) : undefined,
-    onValueChange: (_event: unknown, date: Date) =>
-      onChange(lightFormat(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm')),
-  };
   const isPickerVisible = isExpanded && value !== null;
 
   // Android's dialog has its own window, above the lock screen. It is dismissed on return rather than on
@@ -40,9 +31,24 @@ export function DateTimeInput({
     return () => subscription.remove();
   }, [mode]);
 
+  // The native picker works in the system's current zone, which can differ from the zone of `Date`.
+  function getPickerProps() {
+    const { toTimeMs, toLocalDateTime } = getDeviceTimeZone();
+    const selectedValue = value ?? defaultValue;
+    return {
+      mode,
+      value: new Date(toTimeMs(mode === 'date' ? `${selectedValue}T12:00` : `2026-01-15T${selectedValue}`)),
+      maximumDate: maximumDate ? new Date(toTimeMs(`${maximumDate}T23:59`)) : undefined,
+      onValueChange(_event: unknown, instant: Date) {
+        const [day, time] = toLocalDateTime(instant.getTime()).split('T');
+        onChange(mode === 'date' ? day : time);
+      },
+    };
+  }
+
   function togglePicker() {
     Keyboard.dismiss();
-    if (Platform.OS === 'android') return DateTimePickerAndroid.open(pickerProps);
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(getPickerProps());
     // The inline picker emits no event for the value that it opens on.
     if (value === null) onChange(defaultValue);
     setIsExpanded(!isPickerVisible);
@@ -61,7 +67,7 @@ export function DateTimeInput({
       </Pressable>
       {isPickerVisible && (
         <DateTimePicker
-          {...pickerProps}
+          {...getPickerProps()}
           display={mode === 'date' ? 'inline' : 'spinner'}
           themeVariant={colorScheme}
         />

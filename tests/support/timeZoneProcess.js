@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 
 import { createNodePlatform } from '@/dev/node';
+import { resetTimeZone } from '@/domain/dates';
 import { saveEntry } from '@/services/activity';
 import { getToday } from '@/services/context';
 import { getMonthReport } from '@/services/reports';
@@ -12,6 +13,7 @@ async function printTotals({ rootDirectory, entries, timeZones, months }) {
   const context = await openStorage(platform);
   for (const { date, time, minutes, timeZone } of entries) {
     process.env.TZ = timeZone;
+    resetTimeZone();
     device.currentTime = new Date(`${date}T${time}`);
     await saveEntry(context, { date: getToday(context), minutes });
   }
