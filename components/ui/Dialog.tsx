@@ -1,4 +1,13 @@
-import { createContext, type PropsWithChildren, useCallback, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  type ContextType,
+  createContext,
+  type PropsWithChildren,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { t } from '@/constants/text';
@@ -19,14 +28,26 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
+type ScreenNavigation = ContextType<typeof NavigationContext>;
+
 interface ConfirmRequest extends ConfirmOptions {
+  navigation: ScreenNavigation;
   resolve(isConfirmed: boolean): void;
 }
 
-const ConfirmContext = createContext<((options: ConfirmOptions) => Promise<boolean>) | null>(null);
+const ConfirmContext = createContext<
+  ((options: ConfirmOptions, navigation: ScreenNavigation) => Promise<boolean>) | null
+>(null);
 
 /** Returns a function that shows a dialog and resolves to true if the user confirms. */
-export const useConfirm = () => useRequiredContext(ConfirmContext, 'DialogProvider');
+export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
+  const requestConfirmation = useRequiredContext(ConfirmContext, 'DialogProvider');
+  const navigation = use(NavigationContext);
+  return useCallback(
+    (options) => requestConfirmation(options, navigation),
+    [requestConfirmation, navigation],
+  );
+}
 
 function Dialog({
   title,
@@ -34,8 +55,11 @@ function Dialog({
   confirmLabel,
   cancelLabel = t('common.cancel'),
   isDestructive,
+  navigation,
   resolve,
 }: ConfirmRequest) {
+  // A notification tap can open another screen, to which the question would seem to refer.
+  useEffect(() => navigation?.addListener('blur', () => resolve(false)), [navigation, resolve]);
   return (
     <Overlay onDismiss={() => resolve(false)}>
       <View style={styles.container}>
@@ -63,8 +87,10 @@ function Dialog({
 export function DialogProvider({ children }: PropsWithChildren) {
   const [requests, setRequests] = useState<ConfirmRequest[]>([]);
   const requestConfirmation = useCallback(
-    (options: ConfirmOptions) =>
-      new Promise<boolean>((resolve) => setRequests((queue) => [...queue, { ...options, resolve }])),
+    (options: ConfirmOptions, navigation: ScreenNavigation) =>
+      new Promise<boolean>((resolve) =>
+        setRequests((queue) => [...queue, { ...options, navigation, resolve }]),
+      ),
     [],
   );
   const request = requests.at(0);

@@ -1,9 +1,11 @@
 import { Portal, PortalHost, PortalProvider } from '@gorhom/portal';
+import { NavigationContext } from '@react-navigation/native';
 import {
   createContext,
   type Dispatch,
   type PropsWithChildren,
   type SetStateAction,
+  use,
   useEffect,
   useEffectEvent,
   useState,
@@ -43,38 +45,53 @@ export function OverlayHost({ children }: PropsWithChildren) {
   );
 }
 
-/** A modal layer, open while mounted. `children` render at the host, outside the navigator's contexts. */
+/** Like `useIsFocused`, but true outside a navigator. */
+function useIsScreenFocused(): boolean {
+  const navigation = use(NavigationContext);
+  const [isFocused, setIsFocused] = useState(navigation?.isFocused() ?? true);
+  useEffect(() => navigation?.addListener('focus', () => setIsFocused(true)), [navigation]);
+  useEffect(() => navigation?.addListener('blur', () => setIsFocused(false)), [navigation]);
+  return isFocused;
+}
+
+/**
+ * A modal layer, open while mounted. `children` render at the host, outside the navigator. While another
+ * screen covers its own, as after a notification tap, it is hidden and keeps its state.
+ */
 export function Overlay({ onDismiss, children }: PropsWithChildren<{ onDismiss(): void }>) {
   const { colors } = useTheme();
   const [, setOverlayCount] = useRequiredContext(OverlayCountContext, 'OverlayProvider');
   const handleBackPress = useEffectEvent(onDismiss);
   const { backButton } = usePlatform();
   const isLocked = useIsLocked();
+  const navigation = use(NavigationContext);
+  const isVisible = useIsScreenFocused();
 
   useEffect(() => {
+    if (!isVisible) return;
     Keyboard.dismiss();
     setOverlayCount((count) => count + 1);
     return () => setOverlayCount((count) => count - 1);
-  }, [setOverlayCount]);
+  }, [isVisible, setOverlayCount]);
 
   // An overlay that opens behind the lock screen must not take the back button from it.
   useEffect(() => {
-    if (!isLocked) return backButton.subscribe(() => handleBackPress());
-  }, [backButton, isLocked]);
+    if (isVisible && !isLocked) return backButton.subscribe(() => handleBackPress());
+  }, [backButton, isLocked, isVisible]);
 
   return (
     <Portal>
-      <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onDismiss}>
+      <View style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]} onAccessibilityEscape={onDismiss}>
         <Pressable
           aria-hidden
           tabIndex={-1}
           onPress={onDismiss}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
         />
-        {children}
+        <NavigationContext value={navigation}>{children}</NavigationContext>
       </View>
     </Portal>
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({ content: { flex: 1 }, hidden: { display: 'none' } });

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { getNotification, pollScheduledTimes } from './support/reminders';
 
 test('a due visit shows on Home, is recorded in two taps, and can be undone', async ({ app }) => {
   await app.onboard();
@@ -43,4 +44,26 @@ test('a person is searched, edited, visited and deleted', async ({ app }) => {
   await app.tap('Delete person');
   await app.tap('Delete');
   await expect(app.getText('Nobody matches')).toBeVisible();
+});
+
+test('a notification tap hides an open sheet and cancels an open dialog', async ({ app, page }) => {
+  await app.onboard();
+  await app.tap('All people');
+  await app.addPerson('Ana Reis', { 'Next visit': '2027-01-16' });
+  await app.addPerson('Mei Chen', { 'Next visit': '2027-01-17' });
+  await pollScheduledTimes(app, 'visit').toHaveLength(2);
+
+  await app.tap('Record a visit: Mei Chen');
+  await app.callDevControl('setClock', '2027-01-16T09:00');
+  await getNotification(app).click();
+  await expect(app.getControl('Visit history', 'heading')).toBeVisible();
+  await app.tap('Back');
+  await app.tap('Not at home');
+
+  await app.tap(/^Ana Reis/);
+  await app.tap('Delete person');
+  await app.callDevControl('setClock', '2027-01-17T09:00');
+  await getNotification(app).click();
+  await expect(app.getText('Mei Chen')).toBeVisible();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
 });
