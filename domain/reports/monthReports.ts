@@ -6,7 +6,7 @@ import {
 } from '@/domain/dates';
 import { isFullTimeRole, type Role } from '@/domain/roles';
 
-import { getValueInMonth, type MonthlyChange } from './monthTotals';
+import type { MonthlyChange } from './monthTotals';
 
 const CREDIT_CAP_MINUTES = 55 * 60;
 
