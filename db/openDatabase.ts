@@ -1,6 +1,6 @@
 import type { SqlConnection } from '@/platform/sql';
 
-import { createDialect, createDriver, TRUNCATE_WAL_SQL } from './driver';
+import { createDialect, createDriver } from './driver';
 import { CompiledQuery, Kysely } from './kysely';
 import { MIGRATIONS } from './migrations';
 import type { Database, Schema } from './schema';
@@ -38,14 +38,6 @@ export async function checkIntegrity(database: Database): Promise<void> {
   );
   const result = rows[0].integrity_check;
   if (result !== 'ok') throw new Error(`database disk image is malformed: ${result}`);
-}
-
-/** Rewrites every page from the current rows. */
-export function vacuumDatabase(database: Database): Promise<void> {
-  return database.connection().execute(async (connection) => {
-    await connection.executeQuery(CompiledQuery.raw('VACUUM'));
-    await connection.executeQuery(CompiledQuery.raw(TRUNCATE_WAL_SQL));
-  });
 }
 
 /**

@@ -10,6 +10,7 @@ import type { ImageTables } from './images/tables';
 import type { ReportTables } from './reports/tables';
 import type { SettingTables } from './settings/tables';
 import type { TerritoryTables } from './territories/tables';
+import type { VacuumTables } from './vacuum/tables';
 import type { VisitTables } from './visits/tables';
 import type { WitnessingTables } from './witnessing/tables';
 
@@ -29,6 +30,7 @@ export interface Schema
     ReportTables,
     SettingTables,
     TerritoryTables,
+    VacuumTables,
     VisitTables,
     WitnessingTables {}
 

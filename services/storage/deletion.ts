@@ -6,7 +6,6 @@ import { deleteTemporaryFiles } from '@/services/sharing/temporaryFiles';
 import { StorageError } from './faults';
 import { deleteKeyRecord, DELETION_TOMBSTONE, listEncryptedDatabases, writeKeyRecord } from './keyRecord';
 import { deleteAbandonedStagingDatabase } from './stagingDatabase';
-import { VACUUM_FLAG_PATH } from './vacuumScheduler';
 
 /** The commit point of "Delete all data": it destroys the key, and the next `openStorage` does the rest. */
 export function beginDeletion(platform: Platform): Promise<void> {
@@ -19,7 +18,6 @@ export async function completeDeletion(platform: Platform): Promise<void> {
     await deleteAbandonedStagingDatabase(platform);
     for (const name of await listEncryptedDatabases(platform)) await platform.sql.deleteDatabase(name);
     await platform.files.deletePath(IMAGE_DIRECTORY);
-    await platform.files.deletePath(VACUUM_FLAG_PATH);
     await deleteTemporaryFiles(platform);
     await platform.notifications.clearAll();
     await platform.backup?.account.eraseSession();

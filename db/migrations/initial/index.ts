@@ -9,6 +9,7 @@ import { REPORTS_SQL } from './reports';
 import { SETTINGS_SQL } from './settings';
 import { TERRITORIES_SQL } from './territories';
 import { TOTALS_SQL } from './totals';
+import { VACUUM_SQL } from './vacuum';
 import { VISITS_SQL } from './visits';
 import { WITNESSING_SQL } from './witnessing';
 
@@ -26,4 +27,5 @@ export const INITIAL_MIGRATION = [
   IMAGES_SQL,
   TERRITORIES_SQL,
   WITNESSING_SQL,
+  VACUUM_SQL,
 ].join('\n');
