@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createRef, useImperativeHandle } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 
@@ -57,4 +57,20 @@ test('a toast and a dialog that open while locked stay silent and unreachable un
   await userEvent.press(screen.getByLabelText('Unlock'));
   expect(await screen.findByText('Delete Ana Reis?')).toBeVisible();
   expect(announce).toHaveBeenCalledWith('Saved Ana Reis');
+});
+
+test('a launch that stays locked deletes the shared files of the previous launch', async () => {
+  const { platform, device } = createTestPlatform();
+  await platform.files.writeFile('cache/shared/previous/records.xlsx', Uint8Array.of(1));
+  await getLockController(platform).saveSetting(true);
+  device.authenticationResults.push('failed');
+  render(
+    <PlatformContext value={platform}>
+      <ThemeProvider>
+        <LockGate />
+      </ThemeProvider>
+    </PlatformContext>,
+  );
+  await screen.findByText(/could not confirm/);
+  await waitFor(async () => expect(await platform.files.listDirectory('cache')).toEqual([]));
 });

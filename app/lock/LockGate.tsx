@@ -6,6 +6,7 @@ import { t } from '@/constants/text';
 import { usePlatform } from '@/hooks/core';
 import { useLockController, useLockState } from '@/hooks/lock';
 import { startScreenProtection } from '@/services/lock';
+import { deleteTemporaryFiles } from '@/services/sharing/temporaryFiles';
 
 import { LockScreen } from './LockScreen';
 
@@ -23,6 +24,8 @@ export function LockGate({ children }: PropsWithChildren) {
 
   useEffect(() => startScreenProtection(platform), [platform]);
   useEffect(() => controller.start(), [controller]);
+  // Plaintext files of the previous launch must not wait for an unlock. Opening storage retries a failure.
+  useEffect(() => void deleteTemporaryFiles(platform).catch(() => {}), [platform]);
 
   return (
     <>
