@@ -1,5 +1,14 @@
 import type { ScreenGetters } from '@/app/navigation/screenTypes';
 
-export type PrivacyRoutes = Record<never, never>;
+import { PrivacyScreen } from './PrivacyScreen';
+import { StalePeopleScreen } from './StalePeopleScreen';
 
-export const privacyScreens: ScreenGetters<PrivacyRoutes> = {};
+export interface PrivacyRoutes {
+  Privacy: undefined;
+  StalePeople: undefined;
+}
+
+export const privacyScreens: ScreenGetters<PrivacyRoutes> = {
+  Privacy: () => PrivacyScreen,
+  StalePeople: () => StalePeopleScreen,
+};

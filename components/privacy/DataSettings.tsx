@@ -12,6 +12,12 @@ export function DataSettings() {
       <SectionTitle title={t('settings.sections.data')} />
       <ListCard>
         <ListRow
+          icon="shield-checkmark"
+          title={t('privacy.title')}
+          subtitle={t('privacy.settingsHint')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
           icon="cloud-upload"
           title={t('backup.title')}
           subtitle={t('backup.settingsHint')}

@@ -6,6 +6,7 @@ import { insertBadgeSamples } from './badges';
 import { insertBibleSamples } from './bible';
 import { insertCongregationSamples } from './congregation';
 import { insertGoalSamples } from './goals';
+import { insertPrivacySamples } from './privacy';
 import { createRandom } from './random';
 import { insertReportSamples } from './reports';
 import { SAMPLE_SIZES, type SampleName } from './sampleSizes';
@@ -26,6 +27,7 @@ const GENERATORS = [
   insertBibleSamples,
   insertTerritorySamples,
   insertWitnessingSamples,
+  insertPrivacySamples,
 ];
 
 /** Fills an empty database with a regular pioneer's made-up history, ending today. */

@@ -1,0 +1,3 @@
+export * from './allRecords';
+export * from './recordCounts';
+export * from './stalePeople';
