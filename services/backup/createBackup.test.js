@@ -9,6 +9,7 @@ import {
   PASSPHRASE,
   restoreBytes,
 } from '@/tests/support/backup';
+import { findMarkers } from '@/tests/support/markerScan';
 
 import { backUpToAccount, backUpToFile, compareRowCounts, downloadArchive, sendAccountRequest } from '.';
 import { getBackupStatus, startChangeTracking } from './status';
@@ -38,7 +39,7 @@ test('an uploaded archive has no plaintext, restores after download, and leaves 
   const download = await downloadArchive(platform, record.fileHandle);
   const archive = Buffer.from(await download.read(0, record.sizeBytes));
   await download.dispose();
-  expect([MARKER, PASSPHRASE, 'tables/'].filter((text) => archive.includes(text))).toEqual([]);
+  expect(findMarkers(archive, [MARKER, PASSPHRASE, 'tables/'])).toEqual([]);
   expect(await platform.files.listDirectory('cache/archives')).toEqual([]);
 
   const target = await createBackupContext();

@@ -1,5 +1,4 @@
-import { cpSync, readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { cpSync } from 'node:fs';
 
 import { describeBackupError } from '@/services/backup';
 import { KEY_RECORD_NAME } from '@/services/storage/keyRecord';
@@ -11,6 +10,7 @@ import {
   restoreBytes,
 } from '@/tests/support/backup';
 import { launchStorage } from '@/tests/support/installation';
+import { scanInstallation } from '@/tests/support/markerScan';
 import { flipByte, getDatabasePath, hashFiles, PAGE_SIZE } from '@/tests/support/storageFiles';
 import { createTestPlatform } from '@/tests/support/testContext';
 
@@ -149,10 +149,7 @@ describe.each(['live', 'recovery'])('a %s restore', (mode) => {
       if (!snapshotsByPoint.has(point)) snapshotsByPoint.set(point, copyInstallation(controls.installation));
     });
     for (const snapshot of [...snapshotsByPoint.values(), installation]) {
-      for (const entry of readdirSync(snapshot.rootDirectory, { recursive: true, withFileTypes: true })) {
-        const bytes = entry.isFile() ? readFileSync(path.join(entry.parentPath, entry.name)) : '';
-        expect([MARKER, PASSPHRASE, 'manifest.json'].filter((text) => bytes.includes(text))).toEqual([]);
-      }
+      expect(scanInstallation(snapshot, [MARKER, PASSPHRASE, 'manifest.json'])).toEqual({});
       expect([oldData, newData]).toContainEqual(await readDataAfterLaunch(snapshot));
     }
   });
