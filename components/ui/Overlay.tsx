@@ -46,7 +46,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
 }
 
 /** Like `useIsFocused`, but true outside a navigator. */
-function useIsScreenFocused(): boolean {
+export function useIsScreenFocused(): boolean {
   const navigation = use(NavigationContext);
   const [isFocused, setIsFocused] = useState(navigation?.isFocused() ?? true);
   useEffect(() => navigation?.addListener('focus', () => setIsFocused(true)), [navigation]);

@@ -13,6 +13,7 @@ import { useTheme } from '@/hooks/preferences';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { useToastClearance } from './Toast';
 
 export interface ScreenProps {
   title: string;
@@ -63,6 +64,7 @@ export function Screen({
   const bottomInset = kind === 'tab' ? 0 : insets.bottom;
   // The keyboard's height is measured from the window's edge, so it includes the tab bar or the inset.
   const keyboardOffset = use(TabBarLayoutContext)?.height ?? bottomInset;
+  useToastClearance(keyboardOffset + (footer ? footerHeight : 0));
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
 
   return (

@@ -1,4 +1,12 @@
-import { createContext, type PropsWithChildren, useEffect, useState } from 'react';
+import {
+  createContext,
+  type Dispatch,
+  type PropsWithChildren,
+  type SetStateAction,
+  use,
+  useEffect,
+  useState,
+} from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,16 +17,17 @@ import { useRequiredContext } from '@/hooks/core';
 import { useIsLocked } from '@/hooks/lock';
 import { useTheme } from '@/hooks/preferences';
 import { getErrorMessage } from '@/services/errors';
+import { setMembership } from '@/utils/collections';
 
 import { AppText } from './AppText';
 import { Row } from './Layout';
-import { useIsOverlayOpen } from './Overlay';
+import { useIsOverlayOpen, useIsScreenFocused } from './Overlay';
 import { Touchable } from './Touchable';
 
 const DURATION_MS = 4000;
 const UNDO_DURATION_MS = 7000;
-/** Clears the tab bar and a one-row footer. */
-const BOTTOM_OFFSET = 84;
+/** The height of a one-row footer, so that a toast stays still when a form closes under it. */
+const MIN_CLEARANCE = 72;
 
 interface ToastOptions {
   message: string;
@@ -29,10 +38,27 @@ const ToastContext = createContext<((options: ToastOptions) => void) | null>(nul
 
 export const useShowToast = () => useRequiredContext(ToastContext, 'ToastProvider');
 
+const ClearanceContext = createContext<Dispatch<SetStateAction<{ height: number }[]>> | null>(null);
+
+/** While the screen is focused, keeps toasts out of the bottom `height` points of the window. */
+export function useToastClearance(height: number): void {
+  const setClearances = use(ClearanceContext);
+  const isFocused = useIsScreenFocused();
+  useEffect(() => {
+    if (!isFocused || !setClearances) return;
+    const clearance = { height };
+    setClearances((clearances) => setMembership(clearances, clearance, true));
+    return () => setClearances((clearances) => setMembership(clearances, clearance, false));
+  }, [height, isFocused, setClearances]);
+}
+
 export function ToastProvider({ children }: PropsWithChildren) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [clearances, setClearances] = useState<{ height: number }[]>([]);
+  const bottom =
+    Math.max(insets.bottom + MIN_CLEARANCE, ...clearances.map(({ height }) => height)) + SPACING.md;
 
   // A toast would cover the buttons of a sheet that opens under it.
   const isOverlayOpen = useIsOverlayOpen();
@@ -58,12 +84,12 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <ClearanceContext value={setClearances}>{children}</ClearanceContext>
       {toast && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
           pointerEvents="box-none"
-          style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+          style={[styles.container, { bottom }]}
         >
           <Row role="status" style={[styles.pill, { backgroundColor: colors.toast }]}>
             <AppText variant="label" color="onHeader" style={styles.message}>
