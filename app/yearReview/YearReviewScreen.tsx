@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import type { RouteProps } from '@/app/navigation/screenTypes';
 import { Button, PeriodStepper, QueryView, Screen, useActionRunner } from '@/components/ui';
 import { ReviewContent } from '@/components/yearReview/ReviewContent';
 import { t } from '@/constants/text';
@@ -9,9 +8,9 @@ import { useToday } from '@/hooks/core';
 import { useSettings } from '@/hooks/settings';
 import { useShareYearReview, useYearReview } from '@/hooks/yearReview';
 
-export function YearReviewScreen({ route }: RouteProps<'YearReview'>) {
+export function YearReviewScreen() {
   const currentMonth = getMonthOf(useToday());
-  const [selectedMonth, setSelectedMonth] = useState(route.params?.yearStartMonth ?? currentMonth);
+  const [selectedMonth, setSelectedMonth] = useState(currentMonth);
   const startMonth = getYearStartMonth(selectedMonth, useSettings().data?.yearStartMonthNumber);
   const reviewQuery = useYearReview(startMonth);
   const shareYearReview = useShareYearReview();

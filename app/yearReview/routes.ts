@@ -1,10 +1,9 @@
 import type { ScreenGetters } from '@/app/navigation/screenTypes';
-import type { Month } from '@/domain/dates';
 
 import { YearReviewScreen } from './YearReviewScreen';
 
 export interface YearReviewRoutes {
-  YearReview: { yearStartMonth: Month } | undefined;
+  YearReview: undefined;
 }
 
 export const yearReviewScreens: ScreenGetters<YearReviewRoutes> = { YearReview: () => YearReviewScreen };

@@ -39,7 +39,9 @@ export function BadgeSection() {
           <SectionTitle title={t('badges.streaks.title')} />
           <StreakCard
             getLength={(unit) => streaks[unit].currentLength}
-            getCaption={(unit) => t('badges.streaks.best', { n: streaks[unit].bestLength })}
+            getCaption={(unit) =>
+              t('badges.streaks.best', { n: Math.max(streaks[unit].bestLength, streaks[unit].currentLength) })
+            }
           />
           {hasReports && openStreakMonth !== null && <OpenMonthBanner month={openStreakMonth} />}
           <SectionTitle

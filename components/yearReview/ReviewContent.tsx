@@ -3,7 +3,7 @@ import { StreakCard } from '@/components/badges/StreakCard';
 import { MonthBarChart } from '@/components/charts/MonthBarChart';
 import { AppText, Card, EmptyState, ListCard, ListRow, SectionTitle, ValueRow } from '@/components/ui';
 import { t } from '@/constants/text';
-import { formatYear, listMonths } from '@/domain/dates';
+import { listMonths } from '@/domain/dates';
 import { buildReviewChart, formatBestMonth, listReviewFigures, type YearReview } from '@/domain/yearReview';
 
 import { ReviewHero } from './ReviewHero';
@@ -15,7 +15,7 @@ function ReviewHighlight({ review }: { review: YearReview }) {
   return (
     <>
       <ListCard>
-        <ListRow icon="star" tone="warning" {...formatBestMonth(highlight)} />
+        <ListRow icon="star" tone="warning" {...formatBestMonth(review, highlight)} />
       </ListCard>
       <SectionTitle title={chartProps.label} />
       <Card>
@@ -54,7 +54,7 @@ export function ReviewContent({ review }: { review: YearReview }) {
     return (
       <EmptyState
         icon="sparkles"
-        title={t('yearReview.empty.title', { year: formatYear(review.startMonth) })}
+        title={t('yearReview.empty.title')}
         message={t('yearReview.empty.message')}
       />
     );

@@ -10,6 +10,7 @@ export const yearReview = {
   totals: 'Totals',
   studiesNote: 'Each Bible study counts once a month, as on your reports.',
   bestMonth: 'Best month: {{month}}',
+  credit: '+ {{duration}} credit',
   values: {
     returnVisits_one: '{{count, number}} return visit',
     returnVisits_other: '{{count, number}} return visits',
@@ -27,7 +28,7 @@ export const yearReview = {
   streaks: 'Longest streaks',
   badges: 'Badges earned',
   empty: {
-    title: 'Nothing recorded in {{year}}',
+    title: 'Nothing recorded',
     message: 'Log activity or mark a month as shared, and that year’s story will appear here.',
   },
 } as const;

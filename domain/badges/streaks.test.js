@@ -63,3 +63,10 @@ test.each([
 ])('calculateMonthStreak %s', (_name, participatedMonths, currentDate, expectedLength) => {
   expect(calculateMonthStreak({ participatedMonths, currentDate })).toBe(expectedLength);
 });
+
+test('bestLength does not span an empty previous month', () => {
+  expect(calculateStreak('month', ['2026-10', '2026-11', '2027-01'], '2027-01-20')).toEqual({
+    currentLength: 3,
+    bestLength: 2,
+  });
+});

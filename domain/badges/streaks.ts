@@ -5,6 +5,7 @@ export type StreakUnit = (typeof STREAK_UNITS)[number];
 
 export interface Streak {
   currentLength: number;
+  /** Counts consecutive units only, so a `currentLength` that spans an empty open month can exceed it. */
   bestLength: number;
 }
 
@@ -46,7 +47,7 @@ export function calculateStreak(unit: StreakUnit, dates: readonly (Day | Month)[
   const closedLength = steps.findLast(({ index }) => index === firstOpenIndex - 1)?.length ?? 0;
   const openLength = steps.filter(({ index }) => index >= firstOpenIndex && index <= currentIndex).length;
   const currentLength = closedLength + openLength;
-  const bestLength = steps.reduce((maximum, { length }) => Math.max(maximum, length), currentLength);
+  const bestLength = steps.reduce((maximum, { length }) => Math.max(maximum, length), 0);
   return { currentLength, bestLength };
 }
 

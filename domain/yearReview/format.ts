@@ -1,25 +1,38 @@
 // The text and series that the screen and the PDF share.
 import { t } from '@/constants/text';
 import { formatDuration, formatMonth, formatNumber } from '@/domain/dates';
+import { joinDetails } from '@/utils/text';
 
 import { COUNT_METRICS, type ReviewMetric, type ReviewTotals, type YearReview } from './yearReview';
+
+/** Credit is named separately, as on a report. */
+function formatCredit(creditMinutes: number): string | false {
+  return creditMinutes > 0 && t('yearReview.credit', { duration: formatDuration(creditMinutes) });
+}
 
 export function formatReviewHeadline(review: YearReview) {
   const range = { start: formatMonth(review.startMonth), end: formatMonth(review.endMonth) };
   const participation = t('yearReview.participatedMonths', { count: review.participatedMonthCount });
-  const hasHours = review.totals.fieldMinutes > 0;
+  const { fieldMinutes, creditMinutes } = review.totals;
+  const hasHours = fieldMinutes > 0;
   return {
     range: t(review.isRunning ? 'yearReview.runningRange' : 'yearReview.range', range),
-    title: hasHours ? formatDuration(review.totals.fieldMinutes) : participation,
-    subtitle: hasHours ? participation : null,
+    title: hasHours ? formatDuration(fieldMinutes) : participation,
+    subtitle: hasHours ? joinDetails([formatCredit(creditMinutes), participation]) : null,
   };
 }
 
-export function formatBestMonth({ metric, bestMonth, bestValue }: NonNullable<YearReview['highlight']>) {
+export function formatBestMonth(
+  review: YearReview,
+  { metric, bestMonth }: NonNullable<YearReview['highlight']>,
+) {
+  const totals = review.monthlyTotals.find(({ month }) => month === bestMonth)!;
   return {
     title: t('yearReview.bestMonth', { month: formatMonth(bestMonth, 'monthName') }),
     subtitle:
-      metric === 'hours' ? formatDuration(bestValue) : t(`yearReview.values.${metric}`, { count: bestValue }),
+      metric === 'hours'
+        ? joinDetails([formatDuration(totals.fieldMinutes), formatCredit(totals.creditMinutes)], ' ')
+        : t(`yearReview.values.${metric}`, { count: totals[metric] }),
   };
 }
 

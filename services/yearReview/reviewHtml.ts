@@ -46,7 +46,7 @@ function buildFigures(figures: { label: string; value: string }[]): Html {
 
 function buildHero(review: YearReview, reporterName: string): Html {
   const { range, title, subtitle } = formatReviewHeadline(review);
-  const bestMonth = review.highlight && formatBestMonth(review.highlight);
+  const bestMonth = review.highlight && formatBestMonth(review, review.highlight);
   return buildHtml`<div class="hero"><div>${joinDetails([reporterName, range])}<strong>${title}</strong>${subtitle}</div>
     ${bestMonth && buildHtml`<aside><strong>${bestMonth.title}</strong>${bestMonth.subtitle}</aside>`}</div>`;
 }

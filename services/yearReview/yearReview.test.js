@@ -38,6 +38,13 @@ test('the totals, streaks and badges stop at the boundaries of the year', async 
   expect((await getYearReview(context, '2024-09')).isEmpty).toBe(true);
 });
 
+test('the headline and the best month name credit separately', async () => {
+  await saveManualTotals(context, { '2026-09': { hours: 30, creditHours: 40 } });
+  const html = await readSharedHtml('2026-09');
+  expect(html).toContain('<strong>30 h</strong>+ 40 h credit');
+  expect(html).toContain('<strong>Best month: September</strong>30 h + 40 h credit');
+});
+
 test('a review without hours leads with the shared months and charts the first count', async () => {
   await markParticipation(context, '2026-09', true);
   expect(await readSharedHtml('2026-09')).toContain('<strong>Shared in 1 month</strong>');

@@ -26,6 +26,7 @@ test('the year in review shows the year and shares it as a document', async ({ a
   expect(readFileSync(filePath, 'utf8')).toContain('<strong>6 h 30 min</strong>');
 
   await app.tap('Previous year');
-  await expect(app.getText('Nothing recorded in 2025–26')).toBeVisible();
+  await expect(app.getText('2025–26')).toBeVisible();
+  await expect(app.getText('Nothing recorded')).toBeVisible();
   await expect(app.getControl('Share as a PDF')).toBeHidden();
 });
