@@ -95,4 +95,4 @@ export function EarlierMonthsScreen({ route }: RouteProps<'EarlierMonths'>) {
   );
 }
 
-const styles = StyleSheet.create({ field: { flexBasis: 102, flexGrow: 1 } });
+const styles = StyleSheet.create({ field: { flexBasis: '30%', minWidth: 102, flexGrow: 1 } });

@@ -11,16 +11,14 @@ import { WeekSection } from '@/components/goals/WeekSection';
 import { ParticipationButton } from '@/components/reports/ParticipationButton';
 import { IconButton, ListCard, ListRow, QueryView, Screen, SectionTitle, Sheet } from '@/components/ui';
 import { t } from '@/constants/text';
-import { findHomeGoal, type GoalOverview, listOpenGoals, sumPlannedMinutes } from '@/domain/goals';
+import { findHomeGoal, type GoalOverview, listAvailablePresets, listOpenGoals } from '@/domain/goals';
 import { useGoalOverview, useYearStartMonth } from '@/hooks/goals';
 
 function GoalsContent({ overview }: { overview: GoalOverview }) {
   const navigation = useNavigation();
   const yearStartMonth = useYearStartMonth();
   const homeGoal = findHomeGoal(overview);
-  const isPlanningHours =
-    sumPlannedMinutes(overview.schedule) > 0 ||
-    listOpenGoals(overview).some(({ metric }) => metric === 'hours');
+  const isPlanningHours = listOpenGoals(overview).some(({ metric }) => metric === 'hours');
   return (
     <>
       {homeGoal ? (
@@ -37,6 +35,7 @@ function GoalsContent({ overview }: { overview: GoalOverview }) {
       )}
       {/* Streaks and badges lead for someone who does not count hours. */}
       {isPlanningHours ? <WeekSection overview={overview} /> : <BadgeSection />}
+      <SectionTitle title={t('goals.charts.title')} />
       <ChartSection overview={overview} />
       {isPlanningHours && <BadgeSection />}
       <SectionTitle title={t('goals.year.title')} />
@@ -71,13 +70,16 @@ export function GoalsScreen() {
     navigation.navigate('NewGoal');
   }
 
+  function startNewGoal() {
+    if (overviewQuery.data && listAvailablePresets(overviewQuery.data).length > 0) setIsSheetOpen(true);
+    else openEditor();
+  }
+
   return (
     <Screen
       kind="tab"
       title={t('settings.modules.goals.title')}
-      headerActions={
-        <IconButton variant="header" icon="add" label={t('goals.add')} onPress={() => setIsSheetOpen(true)} />
-      }
+      headerActions={<IconButton variant="header" icon="add" label={t('goals.add')} onPress={startNewGoal} />}
     >
       <QueryView query={overviewQuery}>{(overview) => <GoalsContent overview={overview} />}</QueryView>
       {isSheetOpen && overviewQuery.data && (

@@ -14,8 +14,8 @@ interface CumulativeChartProps extends ValueFormat, Pick<ChartFrameProps, 'label
   /** The last column of `actual`, and where in it the line ends, in columns. */
   lastIndex: number;
   lastPosition: number;
-  /** A straight line from 0 to `endValue`. */
-  pace: (ChartSeries & { endValue: number }) | null;
+  /** A straight line from 0 at `startPosition`, in columns, to `endValue`. */
+  pace: (ChartSeries & { startPosition: number; endValue: number }) | null;
   forecast: ChartSeries | null;
 }
 
@@ -73,7 +73,10 @@ export function CumulativeChart({
             {pace && (
               <VictoryLine
                 {...markProps}
-                data={[ORIGIN, { x: columnTitles.length, y: pace.endValue }]}
+                data={[
+                  { x: pace.startPosition, y: 0 },
+                  { x: columnTitles.length, y: pace.endValue },
+                ]}
                 style={{
                   data: { stroke: colors.target, strokeWidth: 1.5, strokeDasharray: DASH_PATTERNS.dashed },
                 }}

@@ -58,7 +58,7 @@ export function CumulativeCard({
     >
       {(activity) => {
         const series = buildCumulativeSeries({ metric, activity, goals, context: overview });
-        const { endDates, lastIndex, paceValues, forecastValues } = series;
+        const { endDates, lastIndex, pace, forecastValues } = series;
 
         function getAxisLabel(index: number, columnWidth: number): string | null {
           if (series.period === 'year') return formatMonthAxisLabel(getMonthOf(endDates[index]), columnWidth);
@@ -78,13 +78,7 @@ export function CumulativeCard({
             actual={{ label: t('goals.charts.actual'), values: series.actualValues }}
             lastIndex={lastIndex}
             lastPosition={series.lastPosition}
-            pace={
-              paceValues && {
-                label: t('goals.charts.pace'),
-                values: paceValues,
-                endValue: series.targetValue!,
-              }
-            }
+            pace={pace && { ...pace, label: t('goals.charts.pace') }}
             forecast={forecastValues && { label: t('goals.charts.forecast'), values: forecastValues }}
           />
         );

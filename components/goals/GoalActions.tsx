@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ListCard, ListRow, useActionRunner, useConfirm } from '@/components/ui';
 import { t } from '@/constants/text';
-import type { GoalSummary } from '@/domain/goals';
+import { getCountedRange, type GoalSummary } from '@/domain/goals';
 import { useEndGoal, useSetHomeGoal } from '@/hooks/goals';
 
 export function GoalActions({
@@ -17,6 +17,7 @@ export function GoalActions({
   const endGoal = useEndGoal();
   const runAction = useActionRunner();
   const confirm = useConfirm();
+  const { startMonth } = getCountedRange(goal, progress.periodStartMonth);
 
   async function confirmEnd() {
     const isConfirmed = await confirm({
@@ -50,7 +51,7 @@ export function GoalActions({
         <ListRow
           icon="create"
           title={t('goals.earlierMonths.title')}
-          onPress={() => navigation.navigate('EarlierMonths', { startMonth: progress.periodStartMonth })}
+          onPress={() => navigation.navigate('EarlierMonths', { startMonth })}
         />
       )}
       <ListRow

@@ -7,6 +7,7 @@ import { getMonthOf, type Month } from '@/domain/dates';
 import {
   formatGoalTitle,
   formatPeriod,
+  getCountedRange,
   getPeriodStartMonth,
   getPeriodTarget,
   type Goal,
@@ -46,6 +47,8 @@ export function GoalForm({ goal }: { goal?: Goal }) {
   const [metric, period] = useWatch({ control, name: ['metric', 'period'] });
   const periodStartMonth = goal ? getPeriodStartMonth(goal, currentMonth) : currentMonth;
   const hasHistory = goal !== undefined && hasPastPeriods(goal, currentMonth);
+  const isDefinitionFixed =
+    goal !== undefined && (hasHistory || getCountedRange(goal, periodStartMonth).isPartial);
 
   function changePeriod(nextPeriod: PeriodUnit) {
     if (nextPeriod === period) return;
@@ -55,7 +58,7 @@ export function GoalForm({ goal }: { goal?: Goal }) {
 
   return (
     <FormScreen title={t(goal ? 'goals.editor.editTitle' : 'goals.editor.newTitle')} editor={editor}>
-      {hasHistory ? (
+      {isDefinitionFixed ? (
         <AppText variant="heading">{formatGoalTitle(goal, periodStartMonth)}</AppText>
       ) : (
         <>
@@ -89,7 +92,9 @@ export function GoalForm({ goal }: { goal?: Goal }) {
         inputMode="numeric"
         selectTextOnFocus
       />
-      {!hasHistory && <MonthField control={control} name="startMonth" label={t('goals.editor.startMonth')} />}
+      {!isDefinitionFixed && (
+        <MonthField control={control} name="startMonth" label={t('goals.editor.startMonth')} />
+      )}
       <SwitchField
         control={control}
         name="isRepeating"

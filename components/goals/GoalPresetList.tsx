@@ -1,24 +1,24 @@
 import { Button, ListCard, ListRow, useActionRunner, useShowToast } from '@/components/ui';
 import { t } from '@/constants/text';
+import { formatMonth } from '@/domain/dates';
 import {
+  createGoal,
   formatGoalTitle,
+  type GoalFields,
   type GoalOverview,
-  type GoalPreset,
-  listGoalPresets,
-  listOpenGoals,
+  listAvailablePresets,
 } from '@/domain/goals';
 import type { Role } from '@/domain/roles';
 import { usePlatform } from '@/hooks/core';
-import { useDeleteGoal, useSaveGoal } from '@/hooks/goals';
+import { useAddPresetGoal, useDeleteGoal } from '@/hooks/goals';
 
 import { METRIC_ICONS } from './metricOptions';
 
-function describePreset(preset: GoalPreset, role: Role): { title: string; subtitle: string } {
-  if (preset.firstPeriodTarget) {
-    return {
-      title: t('goals.presets.partYear', { n: preset.firstPeriodTarget }),
-      subtitle: t('goals.presets.partYearHint', { n: preset.target }),
-    };
+function describePreset(preset: GoalFields, role: Role): { title: string; subtitle: string } {
+  const title = formatGoalTitle(createGoal(preset), preset.startMonth);
+  if (preset.firstCountedMonth) {
+    const month = formatMonth(preset.firstCountedMonth, 'monthName');
+    return { title, subtitle: t('goals.presets.partYearHint', { month, n: preset.target }) };
   }
   if (preset.period === 'year')
     return {
@@ -26,7 +26,7 @@ function describePreset(preset: GoalPreset, role: Role): { title: string; subtit
       subtitle: t('goals.presets.serviceYearHint'),
     };
   return {
-    title: formatGoalTitle(preset, preset.startMonth),
+    title,
     subtitle:
       preset.metric === 'hours' ? t(`common.roles.${role}`) : t(`goals.presets.hints.${preset.metric}`),
   };
@@ -41,17 +41,13 @@ interface GoalPresetListProps {
 /** The role's presets that no open goal covers yet, and the way to a goal of the user's own. */
 export function GoalPresetList({ overview, onAdded, onCustomPress }: GoalPresetListProps) {
   const { haptics } = usePlatform();
-  const saveGoal = useSaveGoal();
+  const addPresetGoal = useAddPresetGoal();
   const deleteGoal = useDeleteGoal();
   const runAction = useActionRunner();
   const showToast = useShowToast();
-  const openGoals = listOpenGoals(overview);
-  const presets = listGoalPresets(overview.monthlyTotals).filter(
-    (preset) => !openGoals.some(({ metric, period }) => metric === preset.metric && period === preset.period),
-  );
 
-  async function addPreset(preset: GoalPreset) {
-    const goalId = await saveGoal(preset);
+  async function addPreset(preset: GoalFields) {
+    const goalId = await addPresetGoal(preset);
     haptics.playFeedback('success');
     showToast({ message: t('goals.presets.added'), undo: () => deleteGoal(goalId) });
     onAdded?.();
@@ -59,7 +55,7 @@ export function GoalPresetList({ overview, onAdded, onCustomPress }: GoalPresetL
 
   return (
     <ListCard>
-      {presets.map((preset) => {
+      {listAvailablePresets(overview).map((preset) => {
         const { title, subtitle } = describePreset(preset, overview.currentTotals.role);
         return (
           <ListRow

@@ -2,7 +2,7 @@ import { MonthBarChart } from '@/components/charts/MonthBarChart';
 import { PeriodStepper } from '@/components/ui';
 import { t } from '@/constants/text';
 import { addMonths } from '@/domain/dates';
-import { buildMonthBars, type GoalMetric, type GoalOverview } from '@/domain/goals';
+import { buildMonthBars, type Goal, type GoalMetric, type GoalOverview } from '@/domain/goals';
 import { usePeriodActivity, useYearStartMonth } from '@/hooks/goals';
 
 import { ChartCard } from './ChartCard';
@@ -14,7 +14,14 @@ function createOptionalSeries(label: string, values: (number | null)[]) {
   return values.some(Boolean) ? { label, values } : undefined;
 }
 
-export function MonthBarsCard({ metric, overview }: { metric: GoalMetric; overview: GoalOverview }) {
+interface MonthBarsCardProps {
+  metric: GoalMetric;
+  overview: GoalOverview;
+  /** The goals that can supply the target line. */
+  goals: Goal[];
+}
+
+export function MonthBarsCard({ metric, overview, goals }: MonthBarsCardProps) {
   const selection = usePeriodSelection('year', useYearStartMonth());
   const query = usePeriodActivity(overview, addMonths(selection.value, -12), 24);
   const metricName = t(`goals.metrics.${metric}`);
@@ -23,7 +30,7 @@ export function MonthBarsCard({ metric, overview }: { metric: GoalMetric; overvi
   return (
     <ChartCard title={title} controls={<PeriodStepper period="year" {...selection} />} query={query}>
       {({ monthlyTotals }) => {
-        const bars = buildMonthBars({ metric, monthlyTotals, goals: overview.goals, currentMonth });
+        const bars = buildMonthBars({ metric, monthlyTotals, goals, currentMonth });
         const main = {
           label: metric === 'hours' ? t('activity.kinds.field') : metricName,
           values: bars.values,

@@ -10,6 +10,7 @@ import {
   formatPaceStatus,
   formatPercentage,
   formatProgress,
+  getCountedRange,
   type Goal,
   type GoalOverview,
   type GoalSummary,
@@ -55,10 +56,8 @@ export function OpenGoals({ overview, homeGoal }: { overview: GoalOverview; home
   const summaries = [homeGoal, ...otherGoals].map((goal) => summarizeGoal(goal, overview));
   const [homeSummary, ...otherSummaries] = summaries;
   const openGoal = ({ id }: Goal) => navigation.navigate('GoalDetail', { goalId: id });
-  // A lowered first target already allows for the months before the user began.
   const incompleteYearStartMonth = summaries
-    .filter(({ goal }) => goal.previousTargets.length === 0)
-    .map(({ progress }) => progress.periodStartMonth)
+    .map(({ goal, progress }) => getCountedRange(goal, progress.periodStartMonth).startMonth)
     .find((startMonth) => areEarlierMonthsEmpty(overview, startMonth));
   return (
     <>

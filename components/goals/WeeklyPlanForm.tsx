@@ -136,7 +136,6 @@ export function WeeklyPlanForm({ overview }: { overview: GoalOverview }) {
           onPlanChange={onChange}
         />
       ))}
-      {hourGoals.length === 0 && <Banner message={t('goals.plan.noGoal')} />}
       <AwayPeriodList
         awayPeriods={schedule.awayPeriods.filter(({ endDate }) => endDate >= overview.currentDate)}
       />

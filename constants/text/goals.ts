@@ -10,7 +10,12 @@ export const goals = {
     placements_one: '{{count, number}} placement',
     placements_other: '{{count, number}} placements',
   },
-  titles: { month: '{{amount}} a month', year: '{{amount}} a year' },
+  titles: {
+    month: '{{amount}} a month',
+    year: '{{amount}} a year',
+    partial: '{{amount}} by {{month}}',
+    single: '{{amount}} in {{period}}',
+  },
   periods: { month: 'Month', year: 'Year' },
   progress: '{{value}} of {{target}}',
   progressLabel: 'Progress',
@@ -39,8 +44,7 @@ export const goals = {
     add: 'Add: {{title}}',
     serviceYear: '{{n, number}} hours a service year',
     serviceYearHint: 'September to August',
-    partYear: '{{n, number}} hours by August',
-    partYearHint: 'If you began pioneering mid-year. Then {{n, number}} a year.',
+    partYearHint: 'If you began pioneering in {{month}}. Then {{n, number}} a year.',
     hints: {
       studies: 'Help someone learn',
       return_visits: 'About one a week',
@@ -96,7 +100,6 @@ export const goals = {
     hint: 'How much time do you plan on each day of a usual week?',
     total: 'Each week',
     fit: 'Fit my plan to this goal',
-    noGoal: 'Set an hours goal, and this plan will show when you will meet it.',
     saved: 'Plan saved',
   },
   away: {
@@ -113,6 +116,8 @@ export const goals = {
   },
   charts: {
     title: 'Charts',
+    show: 'Show charts',
+    showHint: 'They fill in as you record visits, studies, placements or time.',
     metric: 'What to chart',
     period: 'Period',
     bars: '{{metric}} by month',

@@ -8,7 +8,7 @@ export function buildGoalQueries(builder: Database) {
   return {
     goalRows: builder
       .selectFrom('goals')
-      .select(['id', 'metric', 'period', 'target', 'startMonth', 'active', 'endMonth'])
+      .select(['id', 'metric', 'period', 'target', 'startMonth', 'firstCountedMonth', 'active', 'endMonth'])
       .orderBy('createdAt')
       .orderBy('metric')
       .orderBy('period'),

@@ -1,11 +1,12 @@
-import type { Expression, Selectable } from 'kysely';
+import type { Expression } from 'kysely';
 
 import { prepareBatchQuery } from '@/db/batchQuery';
+import { sql } from '@/db/kysely';
 import type { Database } from '@/db/schema';
 import { listMonths, type Month } from '@/domain/dates';
 import { buildMonthTotals, type MonthCounts, type MonthTotals } from '@/domain/reports';
 
-import type { ReportTables } from './tables';
+type MonthRow = [Month, ...number[]];
 
 /** Returns the selects of a batch query whose results `buildMonthTotals` combines. */
 export function buildTotalsQueries(
@@ -14,27 +15,18 @@ export function buildTotalsQueries(
   endMonth: Expression<Month>,
 ) {
   return {
-    rows: builder
-      .selectFrom('derivedMonthTotals')
-      .select([
-        'month',
-        'fieldMinutes',
-        'creditMinutes',
-        'placements',
-        'videos',
-        'studies',
-        'returnVisits',
-        'participationCount',
-      ])
-      .where('month', '>=', startMonth)
-      .where('month', '<=', endMonth),
+    rows: sql<MonthRow[]>`(
+      SELECT json_group_array(json_array(
+        month, fieldMinutes, creditMinutes, placements, videos, studies, returnVisits, participationCount))
+      FROM derivedMonthTotals WHERE month BETWEEN ${startMonth} AND ${endMonth})`,
     roleChanges: builder.selectFrom('roleChanges').select(['month', 'role as value']).orderBy('month'),
   };
 }
 
-export function toMonthCounts(row: Selectable<ReportTables['derivedMonthTotals']>): MonthCounts {
-  const { month, fieldMinutes, creditMinutes, placements, videos, studies, returnVisits } = row;
-  const participated = row.participationCount + fieldMinutes + studies + returnVisits > 0;
+export function toMonthCounts(row: MonthRow): MonthCounts {
+  const [month, fieldMinutes, creditMinutes, placements, videos, studies, returnVisits, participationCount] =
+    row;
+  const participated = participationCount + fieldMinutes + studies + returnVisits > 0;
   return { month, fieldMinutes, creditMinutes, placements, videos, studies, returnVisits, participated };
 }
 

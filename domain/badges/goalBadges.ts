@@ -1,5 +1,5 @@
 import { getMonthOf, type Month } from '@/domain/dates';
-import { getMetricValue, listGoalPeriods } from '@/domain/goals';
+import { getCountedRange, getMetricValue, listGoalPeriods } from '@/domain/goals';
 import type { MonthTotals } from '@/domain/reports';
 
 import {
@@ -36,9 +36,8 @@ function isWithdrawn(
       id === goalPeriod.goalId && metric === goalPeriod.metric && period === goalPeriod.period,
   );
   const periods = goal ? listGoalPeriods({ goal, monthlyTotals, currentDate }) : [];
-  const { targetValue } =
-    periods.find(({ startMonth }) => startMonth === goalPeriod.startMonth) ?? goalPeriod;
-  return findCompletionMonth({ ...goalPeriod, targetValue }, monthlyTotals) === null;
+  const period = periods.find(({ startMonth }) => startMonth === goalPeriod.startMonth);
+  return period ? !period.isMet : findCompletionMonth(goalPeriod, monthlyTotals) === null;
 }
 
 function listMetPeriodBadges({ goals, monthlyTotals, currentDate }: ActivityHistory): Badge[] {
@@ -50,7 +49,10 @@ function listMetPeriodBadges({ goals, monthlyTotals, currentDate }: ActivityHist
       .map(({ startMonth, endMonth, targetValue }): Badge => {
         const { id: goalId, metric, period } = goal;
         const goalPeriod = { goalId, metric, period, startMonth, endMonth, targetValue };
-        const month = period === 'month' ? startMonth : findCompletionMonth(goalPeriod, monthlyTotals)!;
+        const month =
+          period === 'month'
+            ? startMonth
+            : findCompletionMonth({ ...goalPeriod, ...getCountedRange(goal, startMonth) }, monthlyTotals)!;
         return { code: 'goal_met', earnedDate: getMonthEarnedDate(month, currentDate), goalPeriod };
       }),
   );

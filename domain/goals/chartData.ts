@@ -1,8 +1,9 @@
-import { addDays, type Day, getLastDay, type Month, toDayIndex } from '@/domain/dates';
+import { addDays, getLastDay, type Month, toDayIndex } from '@/domain/dates';
 import type { MonthTotals } from '@/domain/reports';
 
 import { type ForecastContext, projectValues } from './forecast';
 import {
+  getCountedRange,
   getMetricValue,
   getPeriodStartMonth,
   getTargetValue,
@@ -13,7 +14,7 @@ import {
 import { type DayTotals, getUncappedValue, type PeriodActivity } from './periodActivity';
 import { countElapsedMonths } from './progress';
 
-/** Returns the period that contains `month`, of the newest goal that has one. */
+/** Returns the period that contains `month`, of the last of `goals` that has one. */
 function findGoalPeriod(goals: Goal[], metric: GoalMetric, period: PeriodUnit, month: Month) {
   const goal = goals.findLast(
     (other) =>
@@ -24,15 +25,20 @@ function findGoalPeriod(goals: Goal[], metric: GoalMetric, period: PeriodUnit, m
   );
   if (!goal) return null;
   const startMonth = getPeriodStartMonth(goal, month);
-  return { startMonth, targetValue: getTargetValue(goal, startMonth) };
+  return {
+    startMonth,
+    countedRange: getCountedRange(goal, startMonth),
+    targetValue: getTargetValue(goal, startMonth),
+  };
 }
 
-/** A month without a monthly goal takes a twelfth of a yearly one. */
+/** A month without a monthly goal takes an equal share of a yearly one. */
 function getMonthTargetValue(goals: Goal[], metric: GoalMetric, month: Month): number | null {
   const monthPeriod = findGoalPeriod(goals, metric, 'month', month);
   if (monthPeriod) return monthPeriod.targetValue;
   const yearPeriod = findGoalPeriod(goals, metric, 'year', month);
-  return yearPeriod && yearPeriod.targetValue / 12;
+  if (!yearPeriod || month < yearPeriod.countedRange.startMonth) return null;
+  return yearPeriod.targetValue / yearPeriod.countedRange.monthCount;
 }
 
 /** `monthlyTotals` is the year before and the year to show: 24 months. Future months have null values. */
@@ -78,9 +84,11 @@ function accumulateDays(monthTotals: MonthTotals, days: DayTotals[], metric: Goa
   return values;
 }
 
-function accumulateMonths(monthlyTotals: MonthTotals[], metric: GoalMetric): number[] {
+function accumulateMonths(monthlyTotals: MonthTotals[], metric: GoalMetric, startMonth: Month): number[] {
   let total = 0;
-  return monthlyTotals.map((totals) => (total += getMetricValue(totals, metric)));
+  return monthlyTotals.map((totals) =>
+    totals.month < startMonth ? 0 : (total += getMetricValue(totals, metric)),
+  );
 }
 
 /** A column is a day of a month, or a month of a year. Its values are those at its end. */
@@ -98,23 +106,31 @@ export function buildCumulativeSeries({
   const { currentDate } = context;
   const period: PeriodUnit = monthlyTotals.length === 1 ? 'month' : 'year';
   const isMonth = period === 'month';
-  const startMonth = monthlyTotals[0].month;
-  const endMonth = monthlyTotals.at(-1)!.month;
+  const periodStartMonth = monthlyTotals[0].month;
+  const goalPeriod = findGoalPeriod(goals, metric, period, periodStartMonth);
+  const hasGoal = goalPeriod?.startMonth === periodStartMonth;
+  const { startMonth, endMonth, monthCount } = hasGoal
+    ? goalPeriod.countedRange
+    : getCountedRange({ period }, periodStartMonth);
   const endDates = isMonth
     ? days.map(({ date }) => date)
     : monthlyTotals.map(({ month }) => getLastDay(month));
   const totals = isMonth
     ? accumulateDays(monthlyTotals[0], days, metric)
-    : accumulateMonths(monthlyTotals, metric);
+    : accumulateMonths(monthlyTotals, metric, startMonth);
   const currentIndex = endDates.findIndex((endDate) => endDate >= currentDate);
   const isRunning = currentIndex >= 0;
   const lastIndex = isRunning ? currentIndex : endDates.length - 1;
   const projection = isRunning
     ? projectValues({ metric, startMonth, endMonth, actualValue: totals[lastIndex] }, context)
     : null;
-  const goalPeriod = findGoalPeriod(goals, metric, period, startMonth);
-  const targetValue = goalPeriod?.startMonth === startMonth ? goalPeriod.targetValue : null;
-  const getElapsedRatio = (day: Day) => countElapsedMonths(startMonth, day) / monthlyTotals.length;
+  const elapsedRatio = countElapsedMonths(periodStartMonth, addDays(currentDate, 1)) / monthlyTotals.length;
+  const startPosition = monthlyTotals.length - monthCount;
+  // The current column has the goal's `expectedValue`, so that the chart agrees with the pace in words.
+  const getPaceRatio = (index: number) =>
+    index === currentIndex
+      ? countElapsedMonths(startMonth, currentDate) / monthCount
+      : Math.max(0, index + 1 - startPosition) / (endDates.length - startPosition);
 
   return {
     period,
@@ -122,18 +138,15 @@ export function buildCumulativeSeries({
     isRunning,
     lastIndex,
     /** Where the actual line ends, in columns. */
-    lastPosition: Math.min(1, getElapsedRatio(addDays(currentDate, 1))) * endDates.length,
-    targetValue,
+    lastPosition: Math.min(1, elapsedRatio) * endDates.length,
     actualValues: totals.map((total, index) => (index > lastIndex ? null : total)),
-    // The current column has the goal's `expectedValue`, so that the chart agrees with the pace in words.
-    paceValues:
-      targetValue === null
-        ? null
-        : endDates.map(
-            (_, index) =>
-              targetValue *
-              (index === currentIndex ? getElapsedRatio(currentDate) : (index + 1) / endDates.length),
-          ),
+    pace: hasGoal
+      ? {
+          startPosition,
+          endValue: goalPeriod.targetValue,
+          values: endDates.map((_, index) => goalPeriod.targetValue * getPaceRatio(index)),
+        }
+      : null,
     forecastValues:
       projection &&
       endDates.map((endDate) =>

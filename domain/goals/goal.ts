@@ -22,6 +22,8 @@ export interface Goal {
   /** The latest target: whole hours for `hours`, otherwise a count. */
   target: number;
   startMonth: Month;
+  /** Shortens the first year, for a pioneer who starts mid-year. Null when every month counts. */
+  firstCountedMonth: Month | null;
   /** False once the user has ended the goal. */
   active: boolean;
   /** The last month of the last period, or null while the goal repeats. */
@@ -31,7 +33,7 @@ export interface Goal {
 }
 
 export type GoalDefinition = Pick<Goal, 'metric' | 'period' | 'target' | 'startMonth'> &
-  Partial<Pick<Goal, 'endMonth' | 'previousTargets'>>;
+  Partial<Pick<Goal, 'firstCountedMonth' | 'endMonth' | 'previousTargets'>>;
 
 /** Returns what a month contributes to a goal: minutes for `hours`, otherwise a count. */
 export function getMetricValue(totals: MonthTotals, metric: GoalMetric): number {
@@ -51,6 +53,22 @@ export function getPeriodStartMonth(goal: Pick<Goal, 'period' | 'startMonth'>, m
 
 export function getPeriodEndMonth(period: PeriodUnit, periodStartMonth: Month): Month {
   return addMonths(periodStartMonth, PERIOD_MONTH_COUNTS[period] - 1);
+}
+
+/** Returns the months of a period that count toward the goal. */
+export function getCountedRange(
+  { period, firstCountedMonth }: Pick<GoalDefinition, 'period' | 'firstCountedMonth'>,
+  periodStartMonth: Month,
+) {
+  const startMonth =
+    firstCountedMonth && firstCountedMonth > periodStartMonth ? firstCountedMonth : periodStartMonth;
+  const endMonth = getPeriodEndMonth(period, periodStartMonth);
+  return {
+    startMonth,
+    endMonth,
+    monthCount: toMonthIndex(endMonth) - toMonthIndex(startMonth) + 1,
+    isPartial: startMonth > periodStartMonth,
+  };
 }
 
 /** Returns the target of one period, in the unit of `goal.target`. */

@@ -6,11 +6,12 @@ import { addMonths, type Month } from '@/domain/dates';
 import { monthSchema, ValidationError } from '@/domain/validation';
 
 import {
-  getPeriodEndMonth,
+  getCountedRange,
   getPeriodStartMonth,
   getPeriodTarget,
   type Goal,
   GOAL_METRICS,
+  PERIOD_MONTH_COUNTS,
   PERIOD_UNITS,
 } from './goal';
 
@@ -26,8 +27,6 @@ export const goalSchema = z
       .transform(Number),
     startMonth: monthSchema,
     isRepeating: z.boolean().default(true),
-    /** Replaces `target` in the first period of a new goal, for a pioneer who starts mid-year. */
-    firstPeriodTarget: z.int().positive().optional(),
   })
   .superRefine(({ metric, period, target }, context) => {
     const max = metric === 'hours' ? MAX_TARGET_HOURS[period] : MAX_COUNT;
@@ -37,20 +36,22 @@ export const goalSchema = z
   });
 
 export type GoalInput = z.input<typeof goalSchema>;
-type GoalFields = z.output<typeof goalSchema>;
+export type GoalFields = z.output<typeof goalSchema> & Partial<Pick<Goal, 'firstCountedMonth'>>;
 
 export function hasPastPeriods(goal: Goal, currentMonth: Month): boolean {
   return getPeriodStartMonth(goal, currentMonth) > goal.startMonth;
 }
 
-export function createGoal(id: string, { isRepeating, firstPeriodTarget, ...fields }: GoalFields): Goal {
-  const endMonth = getPeriodEndMonth(fields.period, fields.startMonth);
+/** A partial first period has a proportional share of `target`. */
+export function createGoal({ isRepeating, ...fields }: GoalFields): Omit<Goal, 'id'> {
+  const { startMonth, endMonth, monthCount, isPartial } = getCountedRange(fields, fields.startMonth);
+  const target = Math.ceil((fields.target * monthCount) / PERIOD_MONTH_COUNTS[fields.period]);
   return {
     ...fields,
-    id,
+    firstCountedMonth: isPartial ? startMonth : null,
     active: true,
     endMonth: isRepeating ? null : endMonth,
-    previousTargets: firstPeriodTarget ? [{ endMonth, target: firstPeriodTarget }] : [],
+    previousTargets: isPartial ? [{ endMonth, target }] : [],
   };
 }
 
@@ -62,11 +63,15 @@ export function updateGoal(goal: Goal, fields: GoalFields, currentMonth: Month):
   if (changedField) {
     if (hasPastPeriods(goal, currentMonth))
       throw new ValidationError(changedField, t('goals.validation.fixed'));
-    return createGoal(goal.id, fields);
+    return { ...createGoal(fields), id: goal.id };
   }
   const periodStartMonth = getPeriodStartMonth(goal, currentMonth);
-  const endMonth = fields.isRepeating ? null : getPeriodEndMonth(goal.period, periodStartMonth);
+  const range = getCountedRange(goal, periodStartMonth);
+  const endMonth = fields.isRepeating ? null : range.endMonth;
   if (fields.target === getPeriodTarget(goal, periodStartMonth)) return { ...goal, endMonth };
+  // A partial year's target is too low for the full years that follow it.
+  if (range.isPartial)
+    return { ...goal, endMonth, previousTargets: [{ endMonth: range.endMonth, target: fields.target }] };
 
   const lastPastMonth = addMonths(periodStartMonth, -1);
   const previousTargets = goal.previousTargets.filter((previous) => previous.endMonth < lastPastMonth);

@@ -1,7 +1,13 @@
 import { t } from '@/constants/text';
 import { formatDay, formatDuration, formatMonth, formatNumber, formatYear, type Month } from '@/domain/dates';
 
-import { getPeriodTarget, type GoalDefinition, type GoalMetric, type PeriodUnit } from './goal';
+import {
+  getCountedRange,
+  getPeriodTarget,
+  type GoalDefinition,
+  type GoalMetric,
+  type PeriodUnit,
+} from './goal';
 import type { GoalSummary } from './overview';
 import { calculatePercentage, type GoalProgress } from './progress';
 
@@ -19,9 +25,15 @@ function formatTarget(goal: GoalDefinition, periodStartMonth: Month): string {
   return t(`goals.amounts.${goal.metric}`, { count: getPeriodTarget(goal, periodStartMonth) });
 }
 
-/** Returns "50 hours a month", with the target of the period that starts in `periodStartMonth`. */
+/** Returns "50 hours a month", "300 hours by August" or "15 hours in March" for the period that starts in `periodStartMonth`. */
 export function formatGoalTitle(goal: GoalDefinition, periodStartMonth: Month): string {
-  return t(`goals.titles.${goal.period}`, { amount: formatTarget(goal, periodStartMonth) });
+  const amount = formatTarget(goal, periodStartMonth);
+  const { endMonth, isPartial } = getCountedRange(goal, periodStartMonth);
+  if (isPartial) return t('goals.titles.partial', { amount, month: formatMonth(endMonth, 'monthName') });
+  if (periodStartMonth !== goal.startMonth || endMonth !== goal.endMonth)
+    return t(`goals.titles.${goal.period}`, { amount });
+  const period = goal.period === 'month' ? formatMonth(endMonth, 'monthName') : formatYear(periodStartMonth);
+  return t('goals.titles.single', { amount, period });
 }
 
 export function formatProgress(metric: GoalMetric, { actualValue, targetValue }: Values): string {

@@ -1,10 +1,35 @@
-import { addDays, addMonths, type Day, getMonthOf, getWeekday, listMonths, type Month } from '@/domain/dates';
-import { buildMonthTotals, type MonthTotals } from '@/domain/reports';
+import {
+  addDays,
+  addMonths,
+  type Day,
+  getMonthOf,
+  getWeekday,
+  listMonths,
+  type Month,
+  toMonthIndex,
+} from '@/domain/dates';
+import { buildMonthTotals, type MonthlyChange, type MonthTotals } from '@/domain/reports';
+import type { Role } from '@/domain/roles';
 
-import { type DayCounts, type DayTotals, type PeriodActivity, sumDayMinutes } from './periodActivity';
 import { calculateForecast, type Forecast, type ForecastContext } from './forecast';
-import { getGoalStatus, getPeriodEndMonth, getValuesByMonth, type Goal } from './goal';
+import {
+  getCountedRange,
+  getGoalStatus,
+  getValuesByMonth,
+  type Goal,
+  GOAL_METRICS,
+  type GoalMetric,
+} from './goal';
+import type { GoalFields } from './goalInput';
 import { calculatePace, type Pace } from './pace';
+import {
+  type DayCounts,
+  type DayTotals,
+  getUncappedValue,
+  type PeriodActivity,
+  sumDayMinutes,
+} from './periodActivity';
+import { findCoveringGoal, listGoalPresets } from './presets';
 import { calculateGoalProgress, type GoalProgress } from './progress';
 import { listScheduledDays } from './schedule';
 
@@ -12,6 +37,7 @@ import { listScheduledDays } from './schedule';
 export interface GoalOverview extends ForecastContext {
   goals: Goal[];
   homeGoalId: string | null;
+  roleChanges: MonthlyChange<Role>[];
   /** The 24 months that end with the current one, which cover the current year and the year before. */
   monthlyTotals: MonthTotals[];
   /** Every day of the current month. */
@@ -27,9 +53,9 @@ export interface GoalSummary {
   forecast: Forecast | null;
 }
 
-export function getForecastPeriod({ metric, period }: Goal, progress: GoalProgress) {
-  const { periodStartMonth: startMonth, actualValue, targetValue } = progress;
-  return { metric, startMonth, endMonth: getPeriodEndMonth(period, startMonth), actualValue, targetValue };
+export function getForecastPeriod(goal: Goal, { periodStartMonth, actualValue, targetValue }: GoalProgress) {
+  const { startMonth, endMonth } = getCountedRange(goal, periodStartMonth);
+  return { metric: goal.metric, startMonth, endMonth, actualValue, targetValue };
 }
 
 /** `goal` must be running or upcoming. */
@@ -63,6 +89,31 @@ export function findHomeGoal(overview: GoalOverview): Goal | undefined {
   return openGoals.find(({ id }) => id === overview.homeGoalId) ?? openGoals.at(0);
 }
 
+/** Returns the role's presets that no open goal covers. */
+export function listAvailablePresets({
+  goals,
+  roleChanges,
+  currentTotals: { month },
+}: GoalOverview): GoalFields[] {
+  return listGoalPresets(roleChanges, month).filter((preset) => !findCoveringGoal(goals, preset, month));
+}
+
+/** Returns the goals in ascending order of precedence for a chart's target: the goal on Home is last. */
+export function listChartGoals(overview: GoalOverview): Goal[] {
+  const homeGoal = findHomeGoal(overview);
+  return homeGoal ? [...overview.goals.filter((goal) => goal !== homeGoal), homeGoal] : overview.goals;
+}
+
+/** Returns the metric of the goal on Home, or else the first metric that has a value in `overview`. */
+export function findChartMetric(overview: GoalOverview): GoalMetric | undefined {
+  return (
+    findHomeGoal(overview)?.metric ??
+    GOAL_METRICS.find((metric) =>
+      overview.monthlyTotals.some((totals) => getUncappedValue(totals, metric) > 0),
+    )
+  );
+}
+
 /** True when months lie between `startMonth` and the current month, and none of them has activity. */
 export function areEarlierMonthsEmpty({ monthlyTotals }: GoalOverview, startMonth: Month): boolean {
   const earlierTotals = monthlyTotals.slice(0, -1).filter(({ month }) => month >= startMonth);
@@ -74,16 +125,20 @@ export function areEarlierMonthsEmpty({ monthlyTotals }: GoalOverview, startMont
 
 /** Returns the activity of `monthCount` months from `startMonth`, or undefined if `overview` does not contain it. */
 export function findPeriodActivity(
-  { monthlyTotals, currentTotals, days }: GoalOverview,
+  { monthlyTotals, currentTotals, days, roleChanges }: GoalOverview,
   startMonth: Month,
   monthCount: number,
 ): PeriodActivity | undefined {
   if (monthCount === 1)
     return startMonth === currentTotals.month ? { monthlyTotals: [currentTotals], days } : undefined;
-  if (startMonth < monthlyTotals[0].month) return undefined;
-  const months = listMonths(startMonth, addMonths(startMonth, monthCount - 1));
-  const roles = monthlyTotals.map(({ month, role }) => ({ month, value: role }));
-  return { monthlyTotals: buildMonthTotals(months, monthlyTotals, roles), days: [] };
+  const startIndex = toMonthIndex(startMonth) - toMonthIndex(monthlyTotals[0].month);
+  if (startIndex < 0) return undefined;
+  const elapsedTotals = monthlyTotals.slice(startIndex, startIndex + monthCount);
+  const futureMonths = listMonths(
+    addMonths(startMonth, elapsedTotals.length),
+    addMonths(startMonth, monthCount - 1),
+  );
+  return { monthlyTotals: [...elapsedTotals, ...buildMonthTotals(futureMonths, [], roleChanges)], days: [] };
 }
 
 export function getWeekStartDate(day: Day): Day {

@@ -1,8 +1,9 @@
-import { getYearStartMonth, type Month, toMonthIndex } from '@/domain/dates';
-import type { MonthTotals } from '@/domain/reports';
+import { addMonths, getYearStartMonth, listMonths, type Month } from '@/domain/dates';
+import { getValueInMonth, type MonthlyChange } from '@/domain/reports';
 import type { Role } from '@/domain/roles';
 
-import type { GoalDefinition, GoalMetric } from './goal';
+import { getGoalStatus, type Goal, type GoalMetric } from './goal';
+import type { GoalFields } from './goalInput';
 
 const REGULAR_MONTHLY_HOURS = 50;
 
@@ -19,35 +20,46 @@ const PUBLISHER_TARGETS: [GoalMetric, number][] = [
   ['placements', 5],
 ];
 
-export interface GoalPreset extends Pick<GoalDefinition, 'metric' | 'period' | 'target' | 'startMonth'> {
-  firstPeriodTarget?: number;
-}
-
-function listServiceYearPresets(roleStartMonth: Month, currentMonth: Month): GoalPreset[] {
+function listServiceYearPresets(getRole: (month: Month) => Role, currentMonth: Month): GoalFields[] {
   const startMonth = getYearStartMonth(currentMonth);
-  const preset: GoalPreset = {
+  const preset: GoalFields = {
     metric: 'hours',
     period: 'year',
     target: 12 * REGULAR_MONTHLY_HOURS,
     startMonth,
+    isRepeating: true,
   };
-  if (roleStartMonth <= startMonth) return [preset];
-  const monthCount = 12 - (toMonthIndex(roleStartMonth) - toMonthIndex(startMonth));
-  return [preset, { ...preset, firstPeriodTarget: monthCount * REGULAR_MONTHLY_HOURS }];
+  const lastOtherRoleMonth = listMonths(startMonth, currentMonth).findLast(
+    (month) => getRole(month) !== 'regular_pioneer',
+  );
+  if (!lastOtherRoleMonth) return [preset];
+  return [preset, { ...preset, firstCountedMonth: addMonths(lastOtherRoleMonth, 1) }];
 }
 
-/** `monthlyRoles` is consecutive months that end with the current one. */
-export function listGoalPresets(monthlyRoles: Pick<MonthTotals, 'month' | 'role'>[]): GoalPreset[] {
-  const { month: currentMonth, role } = monthlyRoles.at(-1)!;
-  const createMonthlyPreset = (metric: GoalMetric, target: number): GoalPreset => ({
+/** A monthly hours preset repeats only if the role continues into the next month. */
+export function listGoalPresets(roleChanges: MonthlyChange<Role>[], currentMonth: Month): GoalFields[] {
+  const getRole = (month: Month) => getValueInMonth(roleChanges, month, 'publisher');
+  const role = getRole(currentMonth);
+  const createMonthlyPreset = (metric: GoalMetric, target: number): GoalFields => ({
     metric,
     period: 'month',
     target,
     startMonth: currentMonth,
+    isRepeating: metric !== 'hours' || getRole(addMonths(currentMonth, 1)) === role,
   });
   if (role === 'publisher') return PUBLISHER_TARGETS.map((entry) => createMonthlyPreset(...entry));
   const presets = MONTHLY_HOURS_BY_ROLE[role].map((target) => createMonthlyPreset('hours', target));
-  if (role !== 'regular_pioneer') return presets;
-  const roleStartIndex = monthlyRoles.findLastIndex((other) => other.role !== role) + 1;
-  return [...presets, ...listServiceYearPresets(monthlyRoles[roleStartIndex].month, currentMonth)];
+  return role === 'regular_pioneer'
+    ? [...presets, ...listServiceYearPresets(getRole, currentMonth)]
+    : presets;
+}
+
+/** Returns the open goal that makes `preset` redundant. */
+export function findCoveringGoal(goals: Goal[], preset: GoalFields, currentMonth: Month): Goal | undefined {
+  return goals.find(
+    (goal) =>
+      goal.metric === preset.metric &&
+      goal.period === preset.period &&
+      getGoalStatus(goal, currentMonth) !== 'ended',
+  );
 }

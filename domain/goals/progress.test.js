@@ -7,6 +7,7 @@ import {
   buildMonthBars,
   calculateGoalProgress,
   calculatePercentage,
+  createGoal,
   getValuesByMonth,
   goalSchema,
   listGoalPeriods,
@@ -139,9 +140,7 @@ test('the target line takes the monthly goal, or else a twelfth of the yearly on
 
 describe('listGoalPresets', () => {
   const listPresets = (role, roleStartMonth) =>
-    listGoalPresets(
-      buildMonthTotals(listMonths('2026-02', '2027-01'), [], [{ month: roleStartMonth, value: role }]),
-    );
+    listGoalPresets([{ month: roleStartMonth, value: role }], '2027-01');
 
   test.each([
     ['auxiliary_pioneer', [15, 30]],
@@ -152,11 +151,13 @@ describe('listGoalPresets', () => {
   });
 
   test('offers 50 h for each month left to a regular pioneer who starts mid-year', () => {
-    expect(listPresets('regular_pioneer', '2027-01').at(-1)).toMatchObject({
+    const createLastPresetGoal = (roleStartMonth) =>
+      createGoal(listPresets('regular_pioneer', roleStartMonth).at(-1));
+    expect(createLastPresetGoal('2027-01')).toMatchObject({
       startMonth: '2026-09',
-      firstPeriodTarget: 400,
+      previousTargets: [{ endMonth: '2027-08', target: 400 }],
     });
-    expect(listPresets('regular_pioneer', '2026-11').at(-1).firstPeriodTarget).toBe(500);
+    expect(createLastPresetGoal('2026-11').previousTargets[0].target).toBe(500);
   });
 
   test('offers a publisher no hours', () => {

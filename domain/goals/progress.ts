@@ -11,12 +11,11 @@ import {
 import type { MonthTotals } from '@/domain/reports';
 
 import {
-  getPeriodEndMonth,
+  getCountedRange,
   getPeriodStartMonth,
   getTargetValue,
   getValuesByMonth,
   type GoalDefinition,
-  PERIOD_MONTH_COUNTS,
 } from './goal';
 
 /** Values are minutes for `hours`, otherwise counts. */
@@ -62,10 +61,9 @@ export function calculateGoalProgress({
   currentDate: Day;
 }): GoalProgress {
   const periodStartMonth = getPeriodStartMonth(goal, getMonthOf(currentDate));
-  const periodEndMonth = getPeriodEndMonth(goal.period, periodStartMonth);
-  const monthCount = PERIOD_MONTH_COUNTS[goal.period];
-  const elapsedMonthCount = countElapsedMonths(periodStartMonth, currentDate);
-  const actualValue = sumMonths(valuesByMonth, periodStartMonth, periodEndMonth);
+  const { startMonth, endMonth, monthCount } = getCountedRange(goal, periodStartMonth);
+  const elapsedMonthCount = countElapsedMonths(startMonth, currentDate);
+  const actualValue = sumMonths(valuesByMonth, startMonth, endMonth);
   const targetValue = getTargetValue(goal, periodStartMonth);
   return {
     periodStartMonth,
@@ -101,9 +99,9 @@ export function listGoalPeriods({
   const periods: GoalPeriod[] = [];
   let startMonth = goal.startMonth;
   while (startMonth <= lastMonth) {
-    const endMonth = getPeriodEndMonth(goal.period, startMonth);
+    const { startMonth: countedStartMonth, endMonth } = getCountedRange(goal, startMonth);
     const targetValue = getTargetValue(goal, startMonth);
-    const actualValue = sumMonths(valuesByMonth, startMonth, endMonth);
+    const actualValue = sumMonths(valuesByMonth, countedStartMonth, endMonth);
     const isMet = actualValue >= targetValue;
     periods.push({
       startMonth,

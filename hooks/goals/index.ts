@@ -5,6 +5,7 @@ import { useSettings } from '@/hooks/settings';
 import { type DataTopic, TOTALS_TOPICS } from '@/services/context';
 import {
   addAwayPeriod,
+  addPresetGoal,
   deleteAwayPeriod,
   deleteGoal,
   endGoal,
@@ -70,6 +71,7 @@ export function useYearStartMonth(): Month {
 }
 
 export const useAddAwayPeriod = () => useServiceMutation(addAwayPeriod);
+export const useAddPresetGoal = () => useServiceMutation(addPresetGoal);
 export const useDeleteAwayPeriod = () => useServiceMutation(deleteAwayPeriod);
 export const useDeleteGoal = () => useServiceMutation(deleteGoal);
 export const useEndGoal = () => useServiceMutation(endGoal);

@@ -6,11 +6,13 @@ import { addMonths, getMonthOf, type Month } from '@/domain/dates';
 import {
   calculateGoalProgress,
   createGoal,
+  findCoveringGoal,
   getGoalStatus,
   getPeriodEndMonth,
   getPeriodStartMonth,
   getValuesByMonth,
   type Goal,
+  type GoalFields,
   type GoalInput,
   goalSchema,
   updateGoal,
@@ -32,9 +34,24 @@ export async function saveGoal(context: ServiceContext, input: GoalInput, goalId
   return commitChange(context, ['goals'], async (transaction) => {
     const goal = goalId
       ? updateGoal(await readEditableGoal(transaction, goalId, currentMonth), fields, currentMonth)
-      : createGoal(context.platform.cryptography.createUuid(), fields);
+      : { ...createGoal(fields), id: context.platform.cryptography.createUuid() };
     await upsertGoal(transaction, goal, getTimestamp(context));
     return goal.id;
+  });
+}
+
+/** Returns the id of the open goal that covers `preset`, and creates it only if there is none. */
+export function addPresetGoal(context: ServiceContext, preset: GoalFields): Promise<string> {
+  return commitChange(context, ['goals'], async (transaction) => {
+    const coveringGoal = findCoveringGoal(
+      await selectGoals(transaction),
+      preset,
+      getMonthOf(getToday(context)),
+    );
+    if (coveringGoal) return coveringGoal.id;
+    const id = context.platform.cryptography.createUuid();
+    await upsertGoal(transaction, { ...createGoal(preset), id }, getTimestamp(context));
+    return id;
   });
 }
 

@@ -126,7 +126,7 @@ async function assertAgreement(history) {
       const actualValues = series.actualValues.slice(0, series.lastIndex + 1);
       expect(actualValues.at(-1)).toBe(progress.actualValue);
       expect(actualValues.every((value, index) => value >= (actualValues[index - 1] ?? 0))).toBe(true);
-      expect(series.paceValues[series.lastIndex]).toBeCloseTo(progress.expectedValue);
+      expect(series.pace.values[series.lastIndex]).toBeCloseTo(progress.expectedValue);
       expect(series.forecastValues?.at(-1)).toBe(forecast?.totalValue);
     }
   }

@@ -7,6 +7,7 @@ CREATE TABLE goals (
   period TEXT NOT NULL CHECK (period IN ('month', 'year')),
   target INTEGER NOT NULL CHECK (target > 0),
   startMonth TEXT NOT NULL ${checkMonth('startMonth')},
+  firstCountedMonth TEXT ${checkMonth('firstCountedMonth')},
   active INTEGER NOT NULL ${checkBoolean('active')},
   endMonth TEXT ${checkMonth('endMonth')},
   createdAt TEXT NOT NULL,

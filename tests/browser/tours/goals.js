@@ -7,8 +7,10 @@ export async function walkScreens({ app, isFull, captureScreen }) {
   await app.tap('Goals', 'tab');
   await captureScreen('tab');
   await app.tap('Add a goal');
-  await captureScreen('presets');
-  await app.getControl('Add a goal', 'dialog').getByRole('button', { name: 'Your own goal' }).click();
+  if (!isFull) {
+    await captureScreen('presets');
+    await app.getControl('Add a goal', 'dialog').getByRole('button', { name: 'Your own goal' }).click();
+  }
   await app.fillFields({ 'Target for the month': 30 });
   await captureScreen('editor');
   await app.saveForm();
