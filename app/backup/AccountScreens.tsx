@@ -11,7 +11,7 @@ import {
   passwordResetInputSchema,
   signInInputSchema,
 } from '@/domain/backup';
-import { useAccountRequest } from '@/hooks/backup';
+import { useAccountRequest, useDeleteAccount } from '@/hooks/backup';
 
 export function SignInScreen() {
   const navigation = useNavigation();
@@ -74,13 +74,13 @@ export function ResetPasswordScreen({ route }: RouteProps<'ResetPassword'>) {
 }
 
 export function DeleteAccountScreen() {
-  const sendRequest = useAccountRequest();
+  const deleteAccount = useDeleteAccount();
   const showToast = useShowToast();
   const editor = useEditorForm({
     schema: accountDeletionInputSchema,
     defaultValues: { password: '' },
     async save({ password }) {
-      await sendRequest((account) => account.deleteAccount(password));
+      await deleteAccount(password);
       showToast({ message: t('backup.account.deleted') });
     },
   });

@@ -64,16 +64,18 @@ export function NewBackupScreen({ route }: RouteProps<'NewBackup'>) {
     <Screen
       title={title}
       footer={
-        <Button
-          icon="lock-closed"
-          label={t(`backup.create.start.${destination}`)}
-          isDisabled={needsConnection}
-          onPress={submitForm}
-        />
+        <>
+          <ErrorBanner error={task.error} />
+          <Button
+            icon="lock-closed"
+            label={t(`backup.create.start.${destination}`)}
+            isDisabled={needsConnection}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       {needsConnection && <OfflineBanner />}
-      <ErrorBanner error={task.error} />
       <SectionTitle title={t('backup.create.heading')} />
       <AppText color="secondaryText">{t('backup.create.explanation')}</AppText>
       <Banner

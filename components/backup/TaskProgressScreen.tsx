@@ -24,15 +24,14 @@ export function TaskProgressScreen({ title, progress: { step, ratio }, onCancel 
   const { colors } = useTheme();
   const label = t(`backup.progress.${step}`);
   return (
-    <Screen
-      title={title}
-      footer={<Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />}
-    >
+    <Screen title={title}>
       <EmptyState icon={STEP_ICONS[step]} title={label} message={t('backup.progress.hint')}>
         <View style={styles.bar}>
           <ProgressBar ratio={ratio} label={label} />
         </View>
         <ActivityIndicator aria-hidden color={colors.accent} />
+        {/* Not in the footer, where the second press of a double tap would cancel the task. */}
+        <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
       </EmptyState>
     </Screen>
   );

@@ -25,17 +25,16 @@ export function UploadFailureScreen({ failure, onContinue, onCancel }: UploadFai
     <Screen
       title={t('backup.create.title')}
       footer={
-        <>
-          <Button
-            label={t(recordToDelete ? 'backup.create.deleteOldest' : 'common.retry')}
-            isDisabled={!isOnline}
-            onPress={() => runAction(handleContinue)}
-          />
-          <Button variant="plain" label={t('common.cancel')} onPress={onCancel} />
-        </>
+        <Button
+          label={t(recordToDelete ? 'backup.create.deleteOldest' : 'common.retry')}
+          isDisabled={!isOnline}
+          onPress={() => runAction(handleContinue)}
+        />
       }
     >
-      <EmptyState icon="cloud-offline" tone="warning" {...describeBackupError(error)} />
+      <EmptyState icon="cloud-offline" tone="warning" {...describeBackupError(error)}>
+        <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
+      </EmptyState>
     </Screen>
   );
 }

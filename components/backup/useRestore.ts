@@ -1,11 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { use, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useLockSetting } from '@/components/lock/useLockSetting';
 import { useConfirm, useShowToast } from '@/components/ui';
 import { t } from '@/constants/text';
-import { useBackupTask } from '@/hooks/backup';
-import { ServicesContext, usePlatform } from '@/hooks/core';
+import { useBackupTask, useInstallation } from '@/hooks/backup';
 import { usePreferences } from '@/hooks/preferences';
 import { useStorageActions } from '@/hooks/storage';
 import {
@@ -19,8 +18,7 @@ import { getSettings } from '@/services/settings';
 
 /** Restores the account's archive `fileHandle`, or else a file that the user picks. It needs no database. */
 export function useRestore(fileHandle: string | undefined) {
-  const platform = usePlatform();
-  const context = use(ServicesContext);
+  const { platform, context } = useInstallation();
   const navigation = useNavigation();
   const { reopenStorage } = useStorageActions();
   const { updatePreferences } = usePreferences();

@@ -8,6 +8,8 @@ const MAX_BACKUP_AGE_DAYS = 30;
 export const backupStatusSchema = z.object({
   /** When the archive that was last saved or restored on this device was created. */
   lastBackupAt: z.iso.datetime().nullable().default(null),
+  /** Identifies that archive in the account. Null for a file. */
+  fileHandle: z.string().nullable().default(null),
   /** The day of the earliest change that is in no backup. */
   firstChangeDate: z.iso.date().nullable().default(null),
 });

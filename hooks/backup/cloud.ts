@@ -1,9 +1,15 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 
-import { usePlatform } from '@/hooks/core';
+import { ServicesContext, usePlatform } from '@/hooks/core';
 import type { Account } from '@/platform/backup';
-import { getCloudBackup, sendAccountRequest } from '@/services/backup';
+import {
+  deleteAccount,
+  deleteBackup,
+  getCloudBackup,
+  type Installation,
+  sendAccountRequest,
+} from '@/services/backup';
 
 // These hooks need no database, so the recovery screens can use them.
 
@@ -12,6 +18,10 @@ const RECORDS_KEY = ['cloud', 'records'];
 
 /** Another device can change the account, so each visit to a Backup screen reads it again. */
 const REMOTE_QUERY_OPTIONS = { gcTime: 0 };
+
+export function useInstallation(): Installation {
+  return { platform: usePlatform(), context: use(ServicesContext) };
+}
 
 export function useIsOnline(): boolean {
   const { network } = usePlatform();
@@ -50,17 +60,26 @@ export function useRefreshCloud(): () => Promise<void> {
   return () => queryClient.invalidateQueries({ queryKey: ['cloud'] });
 }
 
+function useRefreshUser(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: USER_KEY });
+}
+
 export function useAccountRequest() {
   const platform = usePlatform();
-  const queryClient = useQueryClient();
+  const refreshUser = useRefreshUser();
   return (request: (account: Account) => Promise<unknown>) =>
-    sendAccountRequest(platform, request).finally(() =>
-      queryClient.invalidateQueries({ queryKey: USER_KEY }),
-    );
+    sendAccountRequest(platform, request).finally(refreshUser);
+}
+
+export function useDeleteAccount() {
+  const installation = useInstallation();
+  const refreshUser = useRefreshUser();
+  return (password: string) => deleteAccount(installation, password).finally(refreshUser);
 }
 
 export function useDeleteBackup() {
-  const platform = usePlatform();
+  const installation = useInstallation();
   const refreshCloud = useRefreshCloud();
-  return (fileHandle: string) => getCloudBackup(platform).store.delete(fileHandle).finally(refreshCloud);
+  return (fileHandle: string) => deleteBackup(installation, fileHandle).finally(refreshCloud);
 }

@@ -11,7 +11,10 @@ import { createScratchPath, deleteScratchFile } from './scratchFiles';
 
 /** A temporary copy of an archive, which `dispose` deletes. */
 export interface ArchiveSource extends ByteSource {
+  /** Set for a picked file. */
   fileName?: string;
+  /** Set for a download. */
+  fileHandle?: string;
   dispose(): Promise<void>;
 }
 
@@ -53,7 +56,7 @@ export async function downloadArchive(
     }
     const source = await files.openFile(path);
     await reportProgress(1);
-    return { ...source, dispose: () => deleteScratchFile(platform, path) };
+    return { ...source, fileHandle, dispose: () => deleteScratchFile(platform, path) };
   } catch (error) {
     await deleteScratchFile(platform, path);
     throw error;

@@ -11,7 +11,15 @@ import {
 } from '@/tests/support/backup';
 import { findMarkers } from '@/tests/support/markerScan';
 
-import { backUpToAccount, backUpToFile, compareRowCounts, downloadArchive, sendAccountRequest } from '.';
+import {
+  backUpToAccount,
+  backUpToFile,
+  compareRowCounts,
+  deleteAccount,
+  deleteBackup,
+  downloadArchive,
+  sendAccountRequest,
+} from '.';
 import { getBackupStatus, startChangeTracking } from './status';
 
 const INPUT = { passphrase: PASSPHRASE, confirmation: PASSPHRASE };
@@ -181,4 +189,23 @@ test('a change made before a backup completes still counts as not backed up', as
     confirmSaved: () => saveReturnVisit(context, { label: 'Ben' }).then(() => true),
   });
   expect((await readStatus()).firstChangeDate).toBe('2027-01-15');
+});
+
+test('a backup that is deleted from the account stops counting as the last backup', async () => {
+  const installation = { platform, context };
+  await backUpToAccount(context, INPUT, {});
+  device.currentTime = new Date('2027-01-16T10:00');
+  await backUpToAccount(context, INPUT, {});
+  const [newerRecord, olderRecord] = await platform.backup.store.list();
+  await deleteBackup(installation, newerRecord.fileHandle);
+  expect((await readStatus()).lastBackupAt).toBe(olderRecord.createdAt);
+  await deleteAccount(installation, 'sign-in password');
+  expect(await readStatus('2027-01-21')).toMatchObject({ lastBackupAt: null, isDue: true });
+});
+
+test('deleting the account leaves a file as the last backup', async () => {
+  await backUpToAccount(context, INPUT, {});
+  await saveFile();
+  await deleteAccount({ platform, context }, 'sign-in password');
+  expect((await readStatus()).lastBackupAt).toBe(device.currentTime.toISOString());
 });

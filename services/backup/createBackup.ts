@@ -3,14 +3,13 @@ import { backupStatusStore } from '@/db/backup';
 import { BackupError, type NewPassphraseInput, newPassphraseInputSchema } from '@/domain/backup';
 import type { Day } from '@/domain/dates';
 import { parseInput } from '@/domain/validation';
-import type { Platform } from '@/platform';
 import { type BackupRecord, BackupStoreError } from '@/platform/backup';
 import type { ByteSource } from '@/platform/files';
 import { commitChange, getTimestamp, getToday, type ServiceContext } from '@/services/context';
 import { confirmIdentity } from '@/services/lock';
 import { withSharedPath } from '@/services/sharing/temporaryFiles';
 
-import { getCloudBackup } from './account';
+import { deleteBackup, getCloudBackup } from './account';
 import type { TaskOptions } from './progress';
 import { createScratchPath, deleteScratchFile } from './scratchFiles';
 import { subscribeToRecordChanges } from './status';
@@ -27,11 +26,11 @@ interface UploadOptions extends TaskOptions {
   waitForUser(failure: UploadFailure): Promise<void>;
 }
 
-/** Records a backup if `saveArchive` resolves to true, and returns that result. */
+/** Records a backup and returns true, unless `saveArchive` resolves to null. */
 async function runBackup(
   context: ServiceContext,
   input: NewPassphraseInput,
-  saveArchive: (passphrase: string) => Promise<boolean>,
+  saveArchive: (passphrase: string) => Promise<{ fileHandle: string | null } | null>,
 ): Promise<boolean> {
   const { passphrase } = parseInput(newPassphraseInputSchema, input);
   if (!(await confirmIdentity(context.platform, t('backup.create.prompt'))))
@@ -41,9 +40,10 @@ async function runBackup(
   let firstChangeDate: Day | null = null;
   // A notification can open an editor while the archive is being uploaded.
   const unsubscribe = subscribeToRecordChanges(context, () => (firstChangeDate ??= getToday(context)));
-  if (!(await saveArchive(passphrase).finally(unsubscribe))) return false;
+  const archive = await saveArchive(passphrase).finally(unsubscribe);
+  if (!archive) return false;
   await commitChange(context, ['backup'], (transaction) =>
-    backupStatusStore.update(transaction, { lastBackupAt, firstChangeDate }),
+    backupStatusStore.update(transaction, { lastBackupAt, fileHandle: archive.fileHandle, firstChangeDate }),
   );
   return true;
 }
@@ -61,28 +61,28 @@ export function backUpToFile(
       await writeArchive(context, path, passphrase, options);
       await platform.sharing.shareFile(path, 'application/octet-stream');
     });
-    return confirmSaved();
+    return (await confirmSaved()) ? { fileHandle: null } : null;
   });
 }
 
 /** Every attempt sends the same name and bytes, so a retry resumes the upload. */
 async function uploadArchive(
-  platform: Platform,
+  context: ServiceContext,
   source: ByteSource,
   { signal, onProgress, waitForUser }: UploadOptions,
-): Promise<void> {
+): Promise<BackupRecord> {
+  const { platform } = context;
   const { store } = getCloudBackup(platform);
   const name = platform.cryptography.createUuid();
   let recordToDelete: BackupRecord | undefined;
   while (true) {
     try {
-      if (recordToDelete) await store.delete(recordToDelete.fileHandle, { signal });
-      await store.put(name, source, {
+      if (recordToDelete) await deleteBackup({ platform, context }, recordToDelete.fileHandle, { signal });
+      return await store.put(name, source, {
         signal,
         onProgress: (transferredBytes, totalBytes) =>
           onProgress?.({ step: 'uploading', ratio: transferredBytes / totalBytes }),
       });
-      return;
     } catch (error) {
       if (!(error instanceof BackupStoreError) || error.code === 'cancelled') throw error;
       const records = error.code === 'quotaExceeded' ? await store.list({ signal }) : [];
@@ -102,8 +102,7 @@ export async function backUpToAccount(
   await runBackup(context, input, async (passphrase) => {
     try {
       await writeArchive(context, path, passphrase, options);
-      await uploadArchive(platform, await platform.files.openFile(path), options);
-      return true;
+      return await uploadArchive(context, await platform.files.openFile(path), options);
     } finally {
       await deleteScratchFile(platform, path);
     }

@@ -4,5 +4,6 @@ export * from './archiveSources';
 export * from './compareRowCounts';
 export * from './createBackup';
 export * from './describeError';
+export type { Installation } from './installation';
 export type { BackupProgress, TaskOptions } from './progress';
 export * from './restoreArchive';

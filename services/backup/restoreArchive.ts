@@ -1,9 +1,8 @@
 import { t } from '@/constants/text';
 import { backupStatusStore, type RowCounts, selectRowCounts } from '@/db/backup';
 import { MIGRATIONS } from '@/db/migrations';
-import type { Platform } from '@/platform';
 import type { ByteSource } from '@/platform/files';
-import { commitChange, DATA_TOPICS, type ServiceContext } from '@/services/context';
+import { commitChange, DATA_TOPICS } from '@/services/context';
 import { createImageBatch, deleteUnreferencedImageFiles } from '@/services/images';
 import { confirmIdentity } from '@/services/lock';
 import type { Preferences } from '@/services/preferences';
@@ -11,6 +10,7 @@ import { createStagingDatabase } from '@/services/storage';
 
 import { createPlaintextReader, deriveCipherParameters, readHeader } from './archive/container';
 import { readVerifiedDirectory } from './archive/zipReader';
+import type { Installation } from './installation';
 import { checkDirectory, loadArchive } from './loadArchive';
 import { type BackupStep, createProgressReporter, type TaskOptions } from './progress';
 import { replaceAllRows } from './replaceData';
@@ -35,8 +35,8 @@ interface RestoreOptions extends TaskOptions {
  * one, and the caller must reopen storage.
  */
 export async function restoreArchive(
-  { platform, context }: { platform: Platform; context: ServiceContext | null },
-  source: ByteSource,
+  { platform, context }: Installation,
+  source: ByteSource & { fileHandle?: string },
   passphrase: string,
   { waitForUser, migrations = MIGRATIONS, ...options }: RestoreOptions,
 ): Promise<Preferences> {
@@ -63,7 +63,11 @@ export async function restoreArchive(
     while (!(await confirmIdentity(platform, t('backup.restore.prompt'))))
       await waitForUser({ ...preview, hasIdentityCheckFailed: true });
 
-    const status = { lastBackupAt: manifest.createdAt, firstChangeDate: null };
+    const status = {
+      lastBackupAt: manifest.createdAt,
+      fileHandle: source.fileHandle ?? null,
+      firstChangeDate: null,
+    };
     const reportProgress = createReporter('replacing');
     await reportProgress(0);
     if (context) {

@@ -1,6 +1,7 @@
 import { backupStatusStore, selectFirstActivityDate } from '@/db/backup';
 import { type BackupStatus, isBackupDue } from '@/domain/backup';
 import type { Day } from '@/domain/dates';
+import type { BackupRecord } from '@/platform/backup';
 import { commitChange, type DataTopic, getToday, type ServiceContext } from '@/services/context';
 
 /** Device state, and data that changes without the user recording anything. */
@@ -13,6 +14,19 @@ export async function getBackupStatus(
   const status = await backupStatusStore.read(database);
   const firstActivityDate = await selectFirstActivityDate(database);
   return { ...status, isDue: isBackupDue({ ...status, firstActivityDate, currentDate }) };
+}
+
+/** If the last backup has been deleted from the account, falls back to the newest of `records`. */
+export function recordRemainingBackups(context: ServiceContext, records: BackupRecord[]): Promise<void> {
+  return commitChange(context, ['backup'], async (transaction) => {
+    const { fileHandle, firstChangeDate } = await backupStatusStore.read(transaction);
+    if (fileHandle === null || records.some((record) => record.fileHandle === fileHandle)) return;
+    await backupStatusStore.update(transaction, {
+      lastBackupAt: records.at(0)?.createdAt ?? null,
+      fileHandle: records.at(0)?.fileHandle ?? null,
+      firstChangeDate: firstChangeDate ?? getToday(context),
+    });
+  });
 }
 
 export function subscribeToRecordChanges({ changes }: ServiceContext, listener: () => void): () => void {
