@@ -2,7 +2,7 @@ import { CompiledQuery, sql } from '@/db/kysely';
 import type { Database, Schema } from '@/db/schema';
 import type { SqlValue } from '@/platform/sql';
 
-import { selectArchivedTables, selectTableNames, type TableInfo } from './tableInfo';
+import { selectArchivedTableNames, selectTableNames, type TableInfo } from './tableInfo';
 
 const BATCH_ROW_COUNT = 250;
 
@@ -13,7 +13,7 @@ export type RowCounts = Record<string, number>;
 
 export async function selectRowCounts(database: Database): Promise<RowCounts> {
   const rowCounts: RowCounts = {};
-  for (const { name } of await selectArchivedTables(database)) {
+  for (const name of await selectArchivedTableNames(database)) {
     const query = sql<{ rowCount: number }>`select count(*) as rowCount from ${sql.id(name)}`;
     rowCounts[name] = (await query.execute(database)).rows[0].rowCount;
   }
@@ -62,7 +62,7 @@ export async function insertTableRows(database: Database, table: TableInfo, rows
  */
 export async function clearTablesForLoading(transaction: Database): Promise<void> {
   await sql`PRAGMA defer_foreign_keys = ON`.execute(transaction);
-  const archivedNames = (await selectArchivedTables(transaction)).map((table) => table.name).reverse();
+  const archivedNames = (await selectArchivedTableNames(transaction)).reverse();
   const derivedNames = (await selectTableNames(transaction)).filter((name) => name.startsWith('derived'));
   for (const name of [...archivedNames, ...derivedNames])
     await transaction.deleteFrom(name as keyof Schema).execute();

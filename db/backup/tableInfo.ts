@@ -44,9 +44,13 @@ async function selectTableInfo(database: Database, name: string): Promise<TableI
 }
 
 /** Returns every table but the `derived` and `device` ones, each after the tables that it references. */
+export async function selectArchivedTableNames(database: Database): Promise<string[]> {
+  return (await selectTableNames(database)).filter((name) => !/^(derived|device)/.test(name));
+}
+
 export async function selectArchivedTables(database: Database): Promise<TableInfo[]> {
   const tables: TableInfo[] = [];
-  for (const name of await selectTableNames(database))
-    if (!/^(derived|device)/.test(name)) tables.push(await selectTableInfo(database, name));
+  for (const name of await selectArchivedTableNames(database))
+    tables.push(await selectTableInfo(database, name));
   return tables;
 }

@@ -84,12 +84,21 @@ export function createPlaintextReader(
   const decryptor = cryptography.createDecryptor(parameters);
   const sizeBytes = source.sizeBytes - HEADER_BYTES - TAG_BYTES;
   let position = 0;
+  let readAhead: Promise<Uint8Array> | null = null;
 
   async function decryptNext(length: number): Promise<Uint8Array> {
     await reportProgress(position / sizeBytes);
-    const ciphertext = await source.read(HEADER_BYTES + position, length);
+    let ciphertext = await readAhead;
+    if (!ciphertext || ciphertext.length < length)
+      ciphertext = await source.read(HEADER_BYTES + position, length);
     position += length;
-    return decryptor.update(ciphertext);
+    // The next read overlaps with decryption. Its error surfaces when it is awaited.
+    readAhead =
+      ciphertext.length > length
+        ? Promise.resolve(ciphertext.subarray(length))
+        : source.read(HEADER_BYTES + position, CHUNK_BYTES);
+    readAhead.catch(() => {});
+    return decryptor.update(ciphertext.subarray(0, length));
   }
 
   async function skipTo(offset: number): Promise<void> {
