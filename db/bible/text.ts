@@ -1,6 +1,12 @@
 import { sql } from '@/db/kysely';
 import { type Page, prepareQuery } from '@/db/queries';
-import { type ChapterReference, type SearchResult, toVerseId, type VerseReference } from '@/domain/bible';
+import {
+  type ChapterReference,
+  parseVerseId,
+  type SearchResult,
+  toVerseId,
+  type VerseReference,
+} from '@/domain/bible';
 
 import type { TextDatabase, TextSchema } from './textDatabase';
 
@@ -62,11 +68,10 @@ export async function countMatchingVerses(database: TextDatabase, phrases: strin
 const selectMatchPage = prepareQuery<Page & { expression: string }, TextSchema>()((builder, bind) =>
   builder
     .selectFrom('verseIndex')
-    .innerJoin('verses', 'verses.id', 'verseIndex.rowid')
-    .select(['book', 'chapter', 'verse'])
+    .select('rowid')
     .select(sql<string>`highlight(verseIndex, 0, ${MATCH_DELIMITER}, ${MATCH_DELIMITER})`.as('delimitedText'))
     .where(sql<boolean>`verseIndex MATCH ${bind('expression')}`)
-    .orderBy('verseIndex.rowid')
+    .orderBy('rowid')
     // SQLite recompiles a statement on every execution when its LIMIT is a bare parameter.
     .limit(sql<number>`${bind('limit')} + 0`)
     .offset(bind('offset')),
@@ -80,10 +85,11 @@ export async function selectMatchingVerses(
 ): Promise<SearchResult[]> {
   if (phrases.length === 0) return [];
   const rows = await selectMatchPage(database, { ...page, expression: toMatchExpression(phrases) });
-  return rows.map(({ book, chapter, verse, delimitedText }) => ({
-    book,
-    chapter,
-    verse,
-    segments: delimitedText.split(MATCH_DELIMITER).map((text, index) => ({ text, isMatch: index % 2 === 1 })),
-  }));
+  return rows.map(({ rowid, delimitedText }) => {
+    const { book, chapter, verse } = parseVerseId(rowid);
+    const segments = delimitedText
+      .split(MATCH_DELIMITER)
+      .map((text, index) => ({ text, isMatch: index % 2 === 1 }));
+    return { book, chapter, verse, segments };
+  });
 }

@@ -27,6 +27,8 @@ const selectTrailer = prepareQuery<void, TextSchema>()((builder) =>
 export async function openTextDatabase(connection: SqlConnection): Promise<TextDatabase> {
   const database = new Kysely<TextSchema>({ dialect: createDialect(createDriver(connection)) });
   try {
+    // The file never changes, so one shared lock is kept instead of locking it for each statement.
+    await connection.executeScript('PRAGMA locking_mode = EXCLUSIVE');
     const verseCount = (await selectTrailer(database)).at(0)?.verseCount;
     if (verseCount !== BIBLE_VERSE_COUNT)
       throw new Error(`trailer.verseCount is ${verseCount}, expected ${BIBLE_VERSE_COUNT}`);

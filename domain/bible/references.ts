@@ -35,6 +35,14 @@ export function toVerseId({ book, chapter, verse }: VerseReference): number {
   return book * 1_000_000 + chapter * 1000 + verse;
 }
 
+export function parseVerseId(verseId: number): VerseReference {
+  return {
+    book: Math.floor(verseId / 1_000_000),
+    chapter: Math.floor(verseId / 1000) % 1000,
+    verse: verseId % 1000,
+  };
+}
+
 /** Drops every other property of a verse or an annotation. */
 export function toVerseReference({ book, chapter, verse }: VerseReference): VerseReference {
   return { book, chapter, verse };
