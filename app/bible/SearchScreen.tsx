@@ -1,6 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { PassageRow } from '@/components/bible/PassageRow';
 import { VerseExcerpt } from '@/components/bible/ScriptureText';
@@ -37,7 +36,6 @@ export function SearchScreen() {
       <VirtualList
         ref={listRef}
         query={useSearchResults(searchQuery)}
-        onScrollBeginDrag={Keyboard.dismiss}
         keyExtractor={(result) => String(toVerseId(result))}
         renderItem={({ item }) => <SearchResultRow result={item} />}
         header={

@@ -70,7 +70,8 @@ export const bible = {
     },
     noMatch: {
       title: 'No verses found',
-      message: 'Use whole words, or try fewer of them. For a reference, check the chapter and verse.',
+      message:
+        'Use whole words, or check the chapter and verse. This translation has “Yahweh” for God’s name, and American spellings such as “neighbor”.',
     },
   },
 } as const;

@@ -20,9 +20,9 @@ export function parseSearchPhrases(query: string): string[] {
   return [...new Set(phrases)].filter(Boolean);
 }
 
-/** Captures the book, the chapter and the verse. The rest of a range or list, as in 3:16-18, is ignored. */
+/** Captures the book, the chapter and the verse. The rest, as in 3:16a or 3:16-18, is ignored. */
 const REFERENCE_PATTERN =
-  /^([1-3]? ?[a-z][a-z ]*)\.? ?(?:(\d+)(?: ?[:. ] ?(\d+))?(?: ?[-–,:.][-–,: \d]*)?)?$/;
+  /^([1-3]? ?[a-z][a-z ]*)\.? ?(?:(\d+)(?: ?[:. v] ?(\d+)[ab]?)?(?: ?[-–,:.;][-–,:.; \d]*)?)?$/;
 /** Without a chapter number, a shorter prefix is more likely a word, such as "he" or "is". */
 const MIN_BARE_PREFIX_LENGTH = 3;
 
@@ -34,7 +34,9 @@ const BOOK_SEARCH_ENTRIES = BOOKS.map((book) => ({
 
 /** Returns every reading of `query` as a reference to an existing chapter. `verse` is not range-checked. */
 export function parseReferences(query: string): Reference[] {
-  const text = normalizeText(query).replace(/^i{1,3}(?= [a-z])/, (numeral) => String(numeral.length));
+  const text = normalizeText(query.replace(/[()]/g, ' '))
+    .replace(/^([1-3])(?:st|nd|rd) /, '$1 ')
+    .replace(/^i{1,3}(?= [a-z])/, (numeral) => String(numeral.length));
   const match = REFERENCE_PATTERN.exec(text);
   if (!match) return [];
   const prefix = match[1].replaceAll(' ', '');
