@@ -19,7 +19,7 @@ import { VerseRow } from './VerseRow';
  */
 export function ChapterView({ book, chapter, verses, initialVerse }: Chapter & { initialVerse: number }) {
   const textSize = usePreferences().preferences.bibleTextSize;
-  const { scrollViewRef, currentVerse, scrollToVerse, handleHeightChange, handleScroll } = useVerseScroll(
+  const { scrollViewRef, currentVerse, scrollToVerse, handleVerseLayout, handleScroll } = useVerseScroll(
     initialVerse,
     textSize,
   );
@@ -51,7 +51,7 @@ export function ChapterView({ book, chapter, verses, initialVerse }: Chapter & {
             textSize={textSize}
             isTarget={verse.verse === targetVerse}
             onSelect={setSelectedVerse}
-            onHeightChange={handleHeightChange}
+            onLayout={handleVerseLayout}
           />
         ))}
         <AppText variant="caption" color="secondaryText" align="center" style={styles.tip}>
@@ -66,6 +66,6 @@ export function ChapterView({ book, chapter, verses, initialVerse }: Chapter & {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: SPACING.sm },
+  content: { paddingVertical: SPACING.sm },
   tip: { padding: SPACING.xl },
 });

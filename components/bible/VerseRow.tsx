@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 
 import { AppText, Column, Icon, Touchable } from '@/components/ui';
 import { t } from '@/constants/text';
@@ -21,7 +21,7 @@ interface VerseRowProps {
   /** True for the verse that the user asked to see. */
   isTarget: boolean;
   onSelect(verseNumber: number): void;
-  onHeightChange(verseNumber: number, height: number): void;
+  onLayout(verseNumber: number, layout: LayoutRectangle): void;
 }
 
 function getAccessibilityLabel({
@@ -48,13 +48,13 @@ export const VerseRow = memo(function VerseRow({
   textSize,
   isTarget,
   onSelect,
-  onHeightChange,
+  onLayout,
 }: VerseRowProps) {
   const { colors } = useTheme();
   const { verse: verseNumber, text, heading, highlightColor, isBookmarked, noteText } = verse;
   const selectVerse = () => onSelect(verseNumber);
   return (
-    <View onLayout={(event) => onHeightChange(verseNumber, event.nativeEvent.layout.height)}>
+    <View onLayout={(event) => onLayout(verseNumber, event.nativeEvent.layout)} style={styles.row}>
       {heading !== null && (
         <ScriptureText
           role="heading"
@@ -99,6 +99,7 @@ export const VerseRow = memo(function VerseRow({
 });
 
 const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.sm },
   heading: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   verse: {
     flexDirection: 'row',
