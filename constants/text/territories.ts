@@ -21,6 +21,7 @@ export const territories = {
   },
   validation: {
     checkOutDateRequired: 'Choose the day it was checked out.',
+    completionDateRequired: 'Choose the day it was completed.',
     stillCheckedOut: 'Clear this date while the territory is checked out.',
     checkInOrder: 'Choose the day it was checked out, or a later one.',
   },

@@ -57,6 +57,10 @@ export function createTerritorySchema(currentDate: Day) {
       path: ['checkedInAt'],
       error: t('territories.validation.stillCheckedOut'),
     })
+    .refine(({ status, lastWorkedAt }) => status !== 'completed' || lastWorkedAt !== null, {
+      path: ['lastWorkedAt'],
+      error: t('territories.validation.completionDateRequired'),
+    })
     .refine(({ checkedOutAt, checkedInAt }) => !checkedOutAt || !checkedInAt || checkedOutAt <= checkedInAt, {
       path: ['checkedInAt'],
       error: t('territories.validation.checkInOrder'),

@@ -64,6 +64,7 @@ test.each([
   ['number', { number: ' ' }],
   ['number', { number: '1'.repeat(21) }],
   ['lastWorkedAt', { lastWorkedAt: '2027-01-16' }],
+  ['lastWorkedAt', { status: 'completed' }],
   ['checkedOutAt', { status: 'checked_out' }],
   ['checkedInAt', { status: 'checked_out', checkedOutAt: '2027-01-01', checkedInAt: '2027-01-02' }],
   ['checkedInAt', { checkedOutAt: '2027-01-02', checkedInAt: '2027-01-01' }],
