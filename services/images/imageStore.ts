@@ -1,4 +1,4 @@
-import { deleteImageRow, selectImageFile, selectImages, selectTotalImageBytes } from '@/db/images';
+import { deleteImageRow, selectImageFile, selectImages } from '@/db/images';
 import type { ImageRow } from '@/db/images/tables';
 import { insertRows } from '@/db/queries';
 import type { Database } from '@/db/schema';
@@ -61,10 +61,6 @@ export async function streamImage(
 
 export function listImages({ database }: ServiceContext): Promise<ImageRow[]> {
   return selectImages(database);
-}
-
-export function getTotalImageBytes({ database }: ServiceContext): Promise<number> {
-  return selectTotalImageBytes(database);
 }
 
 /** Call after committing a change that deletes `images` rows. */

@@ -1,5 +1,6 @@
 import { readFileSync, truncateSync, unlinkSync } from 'node:fs';
 
+import { selectTotalImageBytes } from '@/db/images';
 import { decryptDatabasePages, flipByte } from '@/tests/support/storageFiles';
 import { createTestContext } from '@/tests/support/testContext';
 
@@ -7,7 +8,6 @@ import {
   createImageBatch,
   deleteImage,
   deleteUnreferencedImageFiles,
-  getTotalImageBytes,
   ImageUnreadableError,
   listImages,
   readImage,
@@ -42,15 +42,15 @@ test('an image is encrypted on disk and reads back whole or in bounded chunks', 
 });
 
 test('deleteImage removes the file and its key, and keeps other images', async () => {
-  expect(await getTotalImageBytes(context)).toBe(0);
+  expect(await selectTotalImageBytes(context.database)).toBe(0);
   const imageId = await saveContent();
   const { keyHex } = await context.database.selectFrom('deviceImageFiles').selectAll().executeTakeFirst();
   await saveContent(Uint8Array.of(1, 2, 3));
-  expect(await getTotalImageBytes(context)).toBe(CONTENT.length + 3);
+  expect(await selectTotalImageBytes(context.database)).toBe(CONTENT.length + 3);
   expect((await decryptDatabasePages(context)).includes(keyHex)).toBe(true);
 
   await deleteImage(context, imageId, []);
-  expect(await getTotalImageBytes(context)).toBe(3);
+  expect(await selectTotalImageBytes(context.database)).toBe(3);
   expect(await listFileNames()).toHaveLength(1);
   expect((await decryptDatabasePages(context)).includes(keyHex)).toBe(false);
   await expect(readImage(context, imageId)).rejects.toThrow(ImageUnreadableError);
