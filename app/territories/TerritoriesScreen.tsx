@@ -12,15 +12,20 @@ export function TerritoriesScreen() {
   const [searchQuery, setSearchQuery] = useState('');
   const territoriesQuery = useTerritories(searchQuery);
   const emptyKey = searchQuery ? 'noMatch' : 'empty';
+
+  function openEditor() {
+    // An active search would hide the new territory.
+    setSearchQuery('');
+    navigation.navigate('NewTerritory');
+  }
+
   return (
     <Screen
       kind="tab"
       title={t('settings.modules.territories.title')}
       isScrollable={false}
       toolbar={<SearchBar label={t('territories.search')} value={searchQuery} onChange={setSearchQuery} />}
-      footer={
-        <Button icon="add" label={t('territories.add')} onPress={() => navigation.navigate('NewTerritory')} />
-      }
+      footer={<Button icon="add" label={t('territories.add')} onPress={openEditor} />}
     >
       <VirtualList
         query={territoriesQuery}

@@ -12,19 +12,20 @@ export function WitnessingScreen() {
   const [searchQuery, setSearchQuery] = useState('');
   const pointsQuery = useWitnessPoints(searchQuery);
   const emptyKey = searchQuery ? 'noMatch' : 'empty';
+
+  function openEditor() {
+    // An active search would hide the new point.
+    setSearchQuery('');
+    navigation.navigate('NewWitnessPoint');
+  }
+
   return (
     <Screen
       kind="tab"
       title={t('settings.modules.witnessing.title')}
       isScrollable={false}
       toolbar={<SearchBar label={t('witnessing.search')} value={searchQuery} onChange={setSearchQuery} />}
-      footer={
-        <Button
-          icon="add"
-          label={t('witnessing.add')}
-          onPress={() => navigation.navigate('NewWitnessPoint')}
-        />
-      }
+      footer={<Button icon="add" label={t('witnessing.add')} onPress={openEditor} />}
     >
       <VirtualList
         query={pointsQuery}
