@@ -6,6 +6,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { panTransform, type ZoomLayout, zoomTransform } from './zoomGeometry';
 
 const DOUBLE_TAP_SCALE = 3;
+/** The library's default on the web. On iOS and Android it is 200 ms, which misses a slow double tap. */
+const DOUBLE_TAP_DELAY_MS = 500;
 const TIMING = { duration: 200 };
 
 export function useMapZoom(layout: ZoomLayout) {
@@ -36,6 +38,7 @@ export function useMapZoom(layout: ZoomLayout) {
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
+    .maxDelay(DOUBLE_TAP_DELAY_MS)
     .onStart(({ x, y }) => {
       const current = transform.get();
       const factor = current.scale > 1 ? 0 : DOUBLE_TAP_SCALE;
