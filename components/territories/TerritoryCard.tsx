@@ -12,7 +12,7 @@ export function TerritoryHeading({ territory }: { territory: Territory }) {
   return (
     <Row>
       <Column gap="xs" isFlexible>
-        {territory.name ? <AppText variant="title">{territory.name}</AppText> : null}
+        {territory.name ? <AppText variant="heading">{territory.name}</AppText> : null}
         <TerritoryStatusPill status={territory.status} />
       </Column>
       <IconButton
