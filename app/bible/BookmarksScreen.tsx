@@ -1,6 +1,14 @@
 import { PassageRow } from '@/components/bible/PassageRow';
 import { VerseExcerpt } from '@/components/bible/ScriptureText';
-import { EmptyState, IconButton, Screen, useActionRunner, useShowToast, VirtualList } from '@/components/ui';
+import {
+  EmptyState,
+  IconButton,
+  Screen,
+  useActionRunner,
+  useDoubleTapGuard,
+  useShowToast,
+  VirtualList,
+} from '@/components/ui';
 import { t } from '@/constants/text';
 import { type Bookmark, formatReference } from '@/domain/bible';
 import { useBookmarks, useSetBookmark } from '@/hooks/bible';
@@ -9,8 +17,10 @@ export function BookmarksScreen() {
   const setBookmark = useSetBookmark();
   const runAction = useActionRunner();
   const showToast = useShowToast();
+  const { isGuardActive, activateGuard } = useDoubleTapGuard();
 
   async function removeBookmark(bookmark: Bookmark) {
+    activateGuard();
     await setBookmark(bookmark, false);
     showToast({ message: t('bible.bookmarks.removed'), undo: () => setBookmark(bookmark, true) });
   }
@@ -28,6 +38,7 @@ export function BookmarksScreen() {
                 variant="secondary"
                 icon="trash-outline"
                 label={t('bible.bookmarks.removeFor', { reference: formatReference(item) })}
+                isDisabled={isGuardActive}
                 onPress={() => runAction(() => removeBookmark(item))}
               />
             }

@@ -1,6 +1,14 @@
 import { useState } from 'react';
 
-import { Button, ListCard, ListRow, Sheet, useActionRunner, useShowToast } from '@/components/ui';
+import {
+  Button,
+  ListCard,
+  ListRow,
+  Sheet,
+  useActionRunner,
+  useDoubleTapGuard,
+  useShowToast,
+} from '@/components/ui';
 import { t } from '@/constants/text';
 import type { Territory, TerritoryStatus } from '@/domain/territories';
 import { useChangeTerritoryStatus, useRestoreTerritoryProgress } from '@/hooks/territories';
@@ -17,9 +25,12 @@ export function StatusButton({ territory }: { territory: Territory }) {
   const runAction = useActionRunner();
   const showToast = useShowToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The sheet's last option is directly over "Check out", which overwrites both dates.
+  const { isGuardActive, activateGuard } = useDoubleTapGuard();
 
   function changeStatus(status: TerritoryStatus) {
     setIsSheetOpen(false);
+    activateGuard();
     return runAction(async () => {
       await changeTerritoryStatus(territory.id, status);
       showToast({
@@ -34,6 +45,7 @@ export function StatusButton({ territory }: { territory: Territory }) {
       <Button
         icon="log-out-outline"
         label={t('territories.checkOut')}
+        isDisabled={isGuardActive}
         onPress={() => changeStatus('checked_out')}
       />
     );
@@ -42,6 +54,7 @@ export function StatusButton({ territory }: { territory: Territory }) {
       <Button
         icon="log-in-outline"
         label={t('territories.checkIn.label')}
+        isDisabled={isGuardActive}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -26,4 +26,5 @@ export * from './Tile';
 export * from './Toast';
 export * from './Touchable';
 export * from './useActionRunner';
+export * from './useDoubleTapGuard';
 export * from './VirtualList';

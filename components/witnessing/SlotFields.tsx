@@ -1,7 +1,7 @@
 import { useFieldArray, type UseFormReturn } from 'react-hook-form';
 
 import { ChoiceField, DateTimeField, TextField } from '@/components/form';
-import { AppText, Button, Card, IconButton, Row } from '@/components/ui';
+import { AppText, Button, Card, IconButton, Row, useDoubleTapGuard } from '@/components/ui';
 import { t } from '@/constants/text';
 import { formatWeekday } from '@/domain/dates';
 import { MAX_SLOT_COUNT, suggestNextSlot, type WitnessPointInput } from '@/domain/witnessing';
@@ -14,6 +14,13 @@ export function SlotFields({
 }: Pick<UseFormReturn<WitnessPointInput>, 'control' | 'getValues'>) {
   const { fields, append, remove } = useFieldArray({ control, name: 'slots' });
   const weekdayOptions = WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, 'weekdayShort') }));
+  const { isGuardActive, activateGuard } = useDoubleTapGuard();
+
+  function removeSlot(slotIndex: number) {
+    activateGuard();
+    remove(slotIndex);
+  }
+
   return (
     <>
       {fields.map(({ id }, slotIndex) => {
@@ -28,7 +35,8 @@ export function SlotFields({
               <IconButton
                 icon="trash-outline"
                 label={t('witnessing.slots.remove', { position })}
-                onPress={() => remove(slotIndex)}
+                isDisabled={isGuardActive}
+                onPress={() => removeSlot(slotIndex)}
               />
             </Row>
             <ChoiceField

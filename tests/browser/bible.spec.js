@@ -1,4 +1,5 @@
 import { addVerseNote, getVerse, pickVerse, runVerseAction } from './support/bible';
+import { doubleTap } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ app }) => {
@@ -48,6 +49,7 @@ test('acceptance 6: a note and a bookmark survive a restart and turning the modu
   await pickVerse(app, 'Genesis', 1, 26);
   await expect(app.getControl('Previous chapter')).toBeDisabled();
   await runVerseAction(app, 26, 'Bookmark');
+  await runVerseAction(app, 27, 'Bookmark');
   await addVerseNote(app, 26, noteText);
   await expectTopVerse(app, 26);
 
@@ -73,14 +75,16 @@ test('acceptance 6: a note and a bookmark survive a restart and turning the modu
 
   await app.tap('Back');
   await app.tap('Bookmarks');
-  await app.tap('Remove bookmark: Genesis 1:26');
-  await expect(app.getText('No bookmarks yet')).toBeVisible();
+  await doubleTap(app, 'Remove bookmark: Genesis 1:26');
+  await expect(app.getControl(/^Genesis 1:/)).toHaveText([/^Genesis 1:27/]);
   await app.tap('Undo');
   await app.tap(/^Genesis 1:26/);
   await expectTopVerse(app, 26);
 });
 
-test('Psalm 119 opens at verse 150, and the position and text size persist', async ({ app }) => {
+test('Psalm 119 opens at verse 150, keeps its position on rotation, and saves it with the text size', async ({
+  app,
+}) => {
   await app.tap('Search the Bible');
   await app.fillFields({ 'Words or a reference': 'ps 119:150' });
   await app.tap(/^Psalm 119:150/);
@@ -89,6 +93,16 @@ test('Psalm 119 opens at verse 150, and the position and text size persist', asy
   await expectTopVerse(app, 150);
   await app.tap('Go to verse 147');
   await expectTopVerse(app, 147);
+  // A native ScrollView has no scroll anchoring.
+  await app.page.addStyleTag({ content: '* { overflow-anchor: none }' });
+  const { width, height } = app.page.viewportSize();
+  for (const viewportSize of [
+    { width: height, height: width },
+    { width, height },
+  ]) {
+    await app.page.setViewportSize(viewportSize);
+    await expectTopVerse(app, 147);
+  }
   await getVerse(app, 100).evaluate((element) => element.scrollIntoView());
   await expect(app.getControl('Go to verse 100')).toBeInViewport();
   await app.tap('All books');

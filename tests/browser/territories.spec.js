@@ -1,3 +1,4 @@
+import { doubleTap } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 import {
   addTerritoryWithMap,
@@ -63,6 +64,7 @@ test('a territory is checked out and in, refuses bad maps, and is deleted with i
   const expectedMap = await addTerritoryWithMap(app, { number: '10', notes: 'Entry phone' });
   expect(await readTerritoryMap(app, '10')).toEqual(expectedMap);
 
+  await app.fillFields({ 'Search territories': 'river' });
   await app.tap('Add a territory');
   await chooseMapFiles(app, [await createMapFile(app)]);
   await app.tap('Back');
@@ -83,6 +85,10 @@ test('a territory is checked out and in, refuses bad maps, and is deleted with i
   await app.expectValues({ 'Checked in on': '3 Feb 2027', 'Last worked': '3 Feb 2027' });
   await app.tap('Undo');
   await app.expectValues({ 'Checked in on': 'Not yet', 'Last worked': 'Not yet' });
+  await app.tap('Check in');
+  await doubleTap(app, /^Not this time/);
+  await expect(app.getControl('Check out')).toBeEnabled();
+  await app.expectValues({ 'Checked out on': '15 Jan 2027', 'Checked in on': '3 Feb 2027' });
   await app.tap('Edit territory');
   await app.fillFields({ 'Last worked': '2026-06-01' });
   await app.saveForm();

@@ -1,3 +1,4 @@
+import { doubleTap } from './support/doubleTap';
 import { expect, test } from './support/fixtures';
 
 test('a cart with weekly slots is added, edited and deleted', async ({ app, page }) => {
@@ -28,11 +29,13 @@ test('a cart with weekly slots is added, edited and deleted', async ({ app, page
   await expect(card).toContainText(/Cart · By the clock\s51\.5308, -0\.1238/);
   await expect(card).toContainText(/Tue12:30 – 14:00Inês ReisTue14:00 – 16:00Not assigned yet/);
 
+  await app.tap('Add a point');
+  await app.tap('Back');
+  await expect(app.getField('Search places or people')).toBeEmpty();
   await card.click();
-  await app.tap('Remove slot 2');
+  await doubleTap(app, 'Remove slot 1');
   await app.saveForm();
-  await expect(card).toHaveText(/Inês Reis$/);
-  await app.tap('Clear search');
+  await expect(card).toHaveText(/-0\.1238\W*Tue14:00 – 16:00Not assigned yet$/);
   await card.click();
   await app.tap('Delete point');
   await app.tap('Delete');
