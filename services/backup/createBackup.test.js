@@ -209,3 +209,20 @@ test('deleting the account leaves a file as the last backup', async () => {
   await deleteAccount({ platform, context }, 'sign-in password');
   expect((await readStatus()).lastBackupAt).toBe(device.currentTime.toISOString());
 });
+
+test('a full disk at the first or the last write fails the backup and shares nothing', async () => {
+  const { appendFile } = platform.files;
+  const appendSpy = jest.spyOn(platform.files, 'appendFile');
+  await createArchive(context);
+  for (const failingCallNumber of [1, appendSpy.mock.calls.length]) {
+    appendSpy
+      .mockClear()
+      .mockImplementation((...args) =>
+        appendSpy.mock.calls.length === failingCallNumber
+          ? Promise.reject(new Error('ENOSPC'))
+          : appendFile(...args),
+      );
+    await expect(saveFile()).rejects.toThrow('ENOSPC');
+  }
+  expect(device.shares).toEqual([]);
+});

@@ -19,6 +19,7 @@ import {
   parseRowBatches,
   PREFERENCES_ENTRY_NAME,
 } from './archive/entries';
+import { createWriteBehind } from './archive/writeBehind';
 import { readEntry, type ZipEntry } from './archive/zipReader';
 
 /** Matches a row that SQLite refuses, and settings that their schema refuses. */
@@ -52,7 +53,9 @@ async function loadEntries({ reader, entries }: ArchiveContent, transaction: Dat
     const imageId = parseImageId(entry.name);
     if (imageId !== null) {
       const writer = await images.createWriter(imageId);
-      for await (const chunk of chunks) await writer.write(chunk);
+      const output = createWriteBehind(writer.write);
+      for await (const chunk of chunks) await output.write(chunk);
+      await output.flush();
       imageSizesById.set(imageId, await writer.finalize());
     } else if (entry.name === MANIFEST_ENTRY_NAME) {
       manifest = await parseJsonEntry(manifestSchema, chunks);

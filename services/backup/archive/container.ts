@@ -16,6 +16,8 @@ import type { CipherParameters } from '@/platform/cryptography';
 import type { ByteSource, FilePath } from '@/platform/files';
 import type { ReportProgress } from '@/services/backup/progress';
 
+import { createWriteBehind } from './writeBehind';
+
 export const CHUNK_BYTES = 1024 * 1024;
 
 export async function deriveCipherParameters(
@@ -48,13 +50,14 @@ export async function createContainerWriter(
   const encryptor = cryptography.createEncryptor(await deriveCipherParameters(platform, header, passphrase));
   let archiveBytes = HEADER_BYTES + TAG_BYTES;
   await files.writeFile(path, encodeHeader(header));
+  const output = createWriteBehind((bytes) => files.appendFile(path, bytes));
   return {
     async write(plaintext: Uint8Array): Promise<void> {
       archiveBytes += plaintext.length;
       assertWithinLimit('archiveBytes', archiveBytes, 'tooLargeToBackUp');
-      await files.appendFile(path, encryptor.update(plaintext));
+      await output.write(encryptor.update(plaintext));
     },
-    finalize: () => files.appendFile(path, encryptor.finalize()),
+    finalize: () => output.write(encryptor.finalize()).then(output.flush),
   };
 }
 
