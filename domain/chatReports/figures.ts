@@ -9,6 +9,8 @@ type Term = number | FigureKind | 'unrelated' | null;
 
 /** Bounds the search for readings. A clause with more terms is left to the keeper. */
 const MAX_TERM_COUNT = 16;
+const WITHDRAWN_VALUE =
+  /(\d (?:bible )?(\w+))(?: [,-])? (?:not|instead of) \d\S*(?: \2)?(?= [,;.!-]| and|$)/g;
 const NUMBER = 'number';
 const COMPOUND_FORMS: [pattern: string[], kind: FigureKind][] = [
   [[NUMBER, 'hours', 'credit'], 'credit'],
@@ -98,6 +100,15 @@ function listBestReadings(terms: Term[]): Reading[] {
     readingsFrom[index] = readings.filter(({ unpairedTerms }) => unpairedTerms.length === minimumCount);
   }
   return readingsFrom[0];
+}
+
+/** Removes the withdrawn value from "3 studies, not 2" and "57 hours instead of 52 hours". */
+export function removeWithdrawnValue(words: string[]): string[] {
+  if (!words.some((word) => word === 'not' || word === 'instead')) return words;
+  return words
+    .join(' ')
+    .replace(WITHDRAWN_VALUE, (match, figure, unit) => (UNIT_KINDS.has(unit) ? figure : match))
+    .split(' ');
 }
 
 /** Reads a clause such as "52 hours 2 studies" or "hours 52 studies 2". */

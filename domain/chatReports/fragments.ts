@@ -9,6 +9,8 @@ import { FIRST_PERSON_WORDS, MONTH_NUMBERS } from './vocabulary';
 
 const LIST_MARKER = /^\d{1,4}[.)] +(?=\D)/;
 const COMMENT_LINE = /^\W{0,3}(comments?|remarks?|notes?)\W{0,2}:/i;
+/** "Lucy and I" or "me and Lucy", with "@" in place of the name. */
+const JOINT_SENDER = /@ and (i|me|myself)\b|\b(i|me|myself) and (my )?(\w+ )?@/;
 const VALUE_LINE = /^(\d[\d:.,]*|yes|no|none)$/i;
 
 export interface ParseContext {
@@ -24,8 +26,7 @@ export interface Fragment {
   subject: Subject | null;
   statement: Statement;
   isFirstPerson: boolean;
-  /** `afterComment` is typed text that may be the rest of the comment in a Sheaf report. */
-  origin: 'typed' | 'sheaf' | 'afterComment';
+  origin: 'typed' | 'sheaf';
 }
 
 type LinePart = Pick<Fragment, 'subject' | 'statement' | 'isFirstPerson'>;
@@ -60,6 +61,11 @@ function splitByMonth(words: string[], subject: Subject | null, currentMonth: Mo
   return parts.every((part) => hasReportData(part.statement)) ? parts : [wholePart];
 }
 
+/** A figure that is stated for two people may be each one's or their sum. */
+function markJointFigures(statement: Statement): void {
+  statement.isUncertain ||= statement.figures.some(([, value]) => value > 0);
+}
+
 function splitLine(line: string, { memberIndex, currentMonth }: ParseContext): LinePart[] {
   const tokens = tokenize(line.replace(LIST_MARKER, ''));
   const words = tokens.map(({ text }) => text);
@@ -86,18 +92,29 @@ function splitLine(line: string, { memberIndex, currentMonth }: ParseContext): L
     mentions[0].position = 'other';
   const partLists = mentions.map((mention, index) => splitByMonth(wordLists[index], mention, currentMonth));
 
-  // "Peter and Grace shared" says the same of both, but its figures may be joint ones.
+  // "Peter and Grace shared" says the same of both.
   for (let index = mentions.length - 2; index >= 0; index--) {
     const [[part], [nextPart]] = [partLists[index], partLists[index + 1]];
     if (hasReportData(part.statement) || wordLists[index].at(-1) !== 'and') continue;
-    nextPart.statement.isUncertain ||= nextPart.statement.figures.some(([, value]) => value > 0);
+    markJointFigures(nextPart.statement);
     if (nextPart.statement.months.length === 0) nextPart.statement.months = part.statement.months;
     part.statement = nextPart.statement;
   }
   const parts = [...(isOpeningSeparate ? [opening] : []), ...partLists.flat()];
-  for (const { statement } of parts) {
-    if (statement.months.length === 0 && hasReportData(statement))
-      statement.months = opening.statement.months;
+  const isSenderIncluded = JOINT_SENDER.test(
+    [...openingWords, '@', ...words.slice(mentions[0].endIndex)].join(' '),
+  );
+  if (isSenderIncluded && !isOpeningSeparate && hasReportData(parts[0].statement)) {
+    const [part] = parts;
+    markJointFigures(part.statement);
+    parts.splice(0, 1, { ...part, subject: null }, { ...part, isFirstPerson: false });
+  }
+  // A month in the opening, in the sender's own report or in a title holds for the rest of the line.
+  let defaultMonths = opening.statement.months;
+  for (const { statement, subject } of parts) {
+    if (statement.months.length === 0 && hasReportData(statement)) statement.months = defaultMonths;
+    else if (statement.months.length > 0 && !(subject && hasReportData(statement)))
+      defaultMonths = statement.months;
     // In "50 hrs Ana, 30 hrs José", each name may follow its figures.
     statement.isUncertain ||= isOpeningSeparate && !opening.isFirstPerson;
   }
@@ -106,7 +123,6 @@ function splitLine(line: string, { memberIndex, currentMonth }: ParseContext): L
 
 export function listFragments(lines: string[], context: ParseContext): Fragment[] {
   const fragments: Fragment[] = [];
-  let origin: Fragment['origin'] = 'typed';
   let endLineIndex = 0;
   while (endLineIndex < lines.length) {
     const startLineIndex = endLineIndex++;
@@ -118,9 +134,6 @@ export function listFragments(lines: string[], context: ParseContext): Fragment[
       const subject: Subject | null = reporterName
         ? { ...context.memberIndex.matchName(reporterName), position: 'introduced' }
         : null;
-      // Without a name, a report that follows a comment may be a quotation inside that comment.
-      const canBeQuotation: boolean = origin === 'afterComment' && !subject;
-      statement.isUncertain ||= canBeQuotation;
       endLineIndex = startLineIndex + report.lineCount;
       fragments.push({
         startLineIndex,
@@ -130,13 +143,12 @@ export function listFragments(lines: string[], context: ParseContext): Fragment[
         isFirstPerson: false,
         origin: 'sheaf',
       });
-      origin = report.hasComment || canBeQuotation ? 'afterComment' : 'typed';
       continue;
     }
     // A form may put each value on the line after its label.
     if (!/\d/.test(line) && VALUE_LINE.test(lines[endLineIndex] ?? '')) line += ` ${lines[endLineIndex++]}`;
     for (const part of splitLine(line, context))
-      fragments.push({ ...part, startLineIndex, endLineIndex, origin });
+      fragments.push({ ...part, startLineIndex, endLineIndex, origin: 'typed' });
   }
   return fragments;
 }

@@ -145,6 +145,14 @@ function readUnknownName(tokens: Token[], startIndex: number, index: MemberIndex
     : null;
 }
 
+/** True for the "Love" of "50 hours. Love, Ana", but not for that of "with my love, Tom". */
+function isSignOff(tokens: Token[], index: number): boolean {
+  return (
+    /^(love|regards)$/.test(tokens[index]?.text) &&
+    /^([.!]|kind|best|warm|much)$/.test(tokens[index - 1]?.text ?? '.')
+  );
+}
+
 /** True for "this is Ana" and "report for Ana", but not for "covered the cart for Ana". */
 function isIntroduction(previousWord: string, tokens: Token[], startIndex: number): boolean {
   if (!/^(for|from|of)$/.test(previousWord)) return SUBJECT_PREFIXES.has(previousWord);
@@ -164,6 +172,7 @@ export function findMentions(tokens: Token[], index: MemberIndex): Mention[] {
       const isTransparent =
         HONORIFICS.has(text) ||
         (text === ':' && SUBJECT_PREFIXES.has(previousWord)) ||
+        (text === ',' && isSignOff(tokens, startIndex - 1)) ||
         text === 'the' ||
         text === 'my';
       if (!isTransparent) previousWord = text;

@@ -1,6 +1,8 @@
 export interface ChatMessage {
   /** Null for text without a chat app's prefix, which may hold many people's messages. */
   sender: string | null;
+  /** The prefix without its time of day, so it is equal for one sender's messages on one day. */
+  senderDayKey: string;
   lines: string[];
 }
 
@@ -25,17 +27,30 @@ const PREFIX_PATTERNS = [
   `^${SENDER}(?: [—–-] | {2,4}|, )(?:${DATE},? (?:at )?${TIME}|${CLOCK}${MERIDIEM})$`,
 ].map((source) => new RegExp(source, 'i'));
 
+const TIME_PATTERN = new RegExp(String.raw`(^|[^\d.])${TIME}(?![\d.])`, 'i');
+
+/** What iMessage and SMS apps put around a message: "Today 9:41 AM", "Delivered", "Received: 1 Oct 2026 17:20". */
+const STATUS_LINE = new RegExp(
+  String.raw`^(?:delivered|read|edited|imessage|text message|sms|(?:read|delivered|received|sent|date|today|yesterday|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?):?(?:[ ,]+(?:[\d./-]+|at|yesterday|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*)){0,4},? ${TIME})$`,
+  'i',
+);
+
 export function splitMessages(text: string): ChatMessage[] {
-  const messages: ChatMessage[] = [{ sender: null, lines: [] }];
+  const messages: ChatMessage[] = [{ sender: null, senderDayKey: '', lines: [] }];
   const lines = text
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '')
     .replace(/[\u00a0\u202f]/g, ' ')
     .split(/\r\n|[\n\r\u2028\u2029]/)
-    .map((line) => line.trim());
+    .map((line) => line.trim())
+    .map((line) => (STATUS_LINE.test(line) ? '' : line));
   for (const line of lines) {
     const prefix = PREFIX_PATTERNS.find((pattern) => pattern.test(line))?.exec(line);
     if (prefix)
-      messages.push({ sender: prefix[1]?.trim() ?? null, lines: [line.slice(prefix[0].length).trim()] });
+      messages.push({
+        sender: prefix[1]?.trim() ?? null,
+        senderDayKey: prefix[0].replace(TIME_PATTERN, '$1'),
+        lines: [line.slice(prefix[0].length).trim()],
+      });
     else messages[messages.length - 1].lines.push(line);
   }
   return messages;

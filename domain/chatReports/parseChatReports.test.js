@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
 import firstBatch from '@/tests/fixtures/chatReports/firstBatch.json';
+import fourthBatch from '@/tests/fixtures/chatReports/fourthBatch.json';
+import fourthBatchMembers from '@/tests/fixtures/chatReports/fourthBatchMembers.json';
 import secondBatch from '@/tests/fixtures/chatReports/secondBatch.json';
 import thirdBatch from '@/tests/fixtures/chatReports/thirdBatch.json';
 import { parseFixtureText, scoreMessage } from '@/tests/support/chatScoring';
@@ -25,8 +27,14 @@ describe.each(Object.entries({ firstBatch, secondBatch, thirdBatch }))('%s', (_,
 
   test('prefixed messages read the same when they are pasted together', () => {
     const texts = messages.map(({ text }) => text).filter((text) => text.startsWith('['));
-    expect(parseFixtureText(texts.join('\n'))).toEqual(texts.flatMap(parseFixtureText));
+    expect(parseFixtureText(texts.join('\n'))).toEqual(texts.flatMap((text) => parseFixtureText(text)));
   });
+});
+
+test('fourthBatch gives no wrong member or figure, and at least nine in ten need no correction', () => {
+  const scores = fourthBatch.map((message) => scoreMessage(message, fourthBatchMembers));
+  expect(scores).not.toContain('wrong');
+  expect(scores.filter((score) => score === 'exact').length / scores.length).toBeGreaterThanOrEqual(0.9);
 });
 
 const FROM_PETER = '[02/10/2026, 09:00:00] Peter Okafor: ';
@@ -67,6 +75,31 @@ test.each([
   ['Sept: Ana Reis 50 hrs, Priya Nair 30 hrs', ['anaReis 2026-09 0 50', 'priya 2026-09 0 30']],
   ['Ana Reis:\nSept 50 hrs\n\nMei Chen:\nSept shared', ['anaReis 2026-09 0 50', 'mei 2026-09 0 -']],
   ['Mei Chen will send hers later\n\nSept 30 hours', ['? 2026-09 0 30']],
+  [`${FROM_PETER}Grace and I shared in Sept`, ['peter 2026-09 0 -', 'grace 2026-09 0 -']],
+  [`${FROM_PETER}Me and Grace did 60 hours in Sept`, ['peter 2026-09 ?', 'grace 2026-09 ?']],
+  [`${FROM_PETER}My wife and I shared in Sept`, ['peter 2026-09 0 -', '? 2026-09 0 -']],
+  ['Sept 10 hours, with my love, Tom', ['? 2026-09 0 10']],
+  // Follow-up messages
+  [`${FROM_PETER}Sept 45 hrs, 1 study\n${FROM_PETER}Sorry, 54 hours`, ['peter 2026-09 1 54']],
+  [`${FROM_PETER}Sept 45 hrs\n${FROM_PETER}54 hours`, ['peter 2026-09 ?']],
+  [`${FROM_PETER}Sept 45 hrs\n${FROM_PETER}*54`, ['peter 2026-09 ?']],
+  [`${FROM_PETER}Sept 45 hrs\n${FROM_PETER}Sorry, I meant August`, ['peter 2026-09 ?']],
+  [`${FROM_PETER}Sept 45 hrs\n${FROM_PETER}Ignore that`, ['peter 2026-09 ?']],
+  [`${FROM_PETER}Sept 45 hrs\n${FROM_PETER}Sorry it is late`, ['peter 2026-09 0 45']],
+  [
+    `${FROM_PETER}Aug 45 hrs\n${FROM_PETER}Sorry, and this month 50 hours`,
+    ['peter 2026-08 0 45', 'peter ? 0 50'],
+  ],
+  [
+    `[02/09/2026, 09:00:00] Peter Okafor: Aug shared\n${FROM_PETER}Sorry, 2 studies`,
+    ['peter 2026-08 0 -', 'peter ? 2 -'],
+  ],
+  [`${FROM_PETER}Grace Sept 50 hrs\n${FROM_PETER}1 study`, ['grace 2026-09 0 50', 'peter ? 1 -']],
+  [`${FROM_PETER}Sept shared\n${FROM_PETER}Zoe 1 study`, ['peter 2026-09 0 -', '? ? 1 -']],
+  [
+    `${FROM_PETER}Sept\nMe: 1 study\nGrace: 2 studies\n${FROM_PETER}Sorry, 3 studies`,
+    ['peter 2026-09 ?', 'grace 2026-09 ?', 'peter ? 3 -'],
+  ],
   // Months
   ['Ana Reis Aug 47 hrs, Sept 53 hrs', ['anaReis 2026-08 0 47', 'anaReis 2026-09 0 53']],
   ['Ana Reis 100 hrs in Aug and Sept', ['anaReis ? ?']],

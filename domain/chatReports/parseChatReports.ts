@@ -1,8 +1,9 @@
 import { t } from '@/constants/text';
-import { type Day, getMonthOf } from '@/domain/dates';
+import { type Day, getMonthOf, type Month } from '@/domain/dates';
 import { ValidationError } from '@/domain/validation';
 import { joinDetails } from '@/utils/text';
 
+import { applyFollowUps, type AttributedStatement } from './followUps';
 import { listFragments, type ParseContext } from './fragments';
 import { createMemberIndex, type NameMatch } from './memberIndex';
 import { type ChatMessage, splitMessages } from './messages';
@@ -94,23 +95,19 @@ function combineSegment({ fragments, heading, subject }: Segment): Statement {
 }
 
 function getConfidence(
-  { fragments, subject }: Segment,
-  statement: Statement,
+  { origin, subject, statement }: AttributedStatement,
   isUncertain: boolean,
 ): ChatReport['confidence'] {
-  const [{ origin }] = fragments;
   const hasMonth = statement.months.length > 0;
   if (!hasReportData(statement)) {
     const hasNumber = statement.unpairedTerms.some((term) => typeof term === 'number');
     const clueCount = [hasMonth, hasNumber, subject?.members.length].filter(Boolean).length;
     return origin === 'sheaf' || clueCount > 1 ? 'uncertain' : 'none';
   }
-  if (origin === 'afterComment' && !(hasMonth && subject?.position === 'leading'))
-    return hasMonth || subject?.members.length ? 'uncertain' : 'none';
   return isUncertain ? 'uncertain' : 'certain';
 }
 
-function parseMessage(message: ChatMessage, context: ParseContext): ChatReport[] {
+function listStatements(message: ChatMessage, context: ParseContext): AttributedStatement[] {
   const senderMatch = message.sender === null ? null : context.memberIndex.matchName(message.sender);
   const segments = groupSegments(listFragments(message.lines, context), message);
   const isList = new Set(segments.filter(({ hasData }) => hasData).map(({ subject }) => subject)).size > 1;
@@ -129,33 +126,43 @@ function parseMessage(message: ChatMessage, context: ParseContext): ChatReport[]
     .filter((segment) => !isTitle(segment))
     .map((segment) => {
       const { fragments, subject } = segment;
-      const statement = combineSegment(segment);
-      const { participated, studies, hours, creditHours, isUncertain } = resolveFigures(statement);
-      const confidence = getConfidence(segment, statement, isUncertain);
-      const member = identifyMember(segment, senderMatch, isList);
-      const candidates = [senderMatch, subject].flatMap(
-        (match) => match?.members.slice(0, MAX_CANDIDATE_COUNT) ?? [],
-      );
-      const body = message.lines
-        .slice(fragments[0].startLineIndex, fragments[fragments.length - 1].endLineIndex)
-        .join('\n');
-      const [month, otherMonth] = statement.months;
       return {
-        participated,
-        studies,
-        hours,
-        creditHours,
-        sourceText: joinDetails(
-          [(confidence === 'none' || message.sender !== member?.displayName) && message.sender, body],
-          ': ',
-        ),
-        memberId: member?.id ?? null,
-        candidateIds: [...new Set(candidates.map(({ id }) => id))].slice(0, MAX_CANDIDATE_COUNT),
-        month: month && !otherMonth && month <= context.currentMonth ? month : null,
-        role: statement.isAuxiliary ? 'auxiliary_pioneer' : undefined,
-        confidence,
+        message,
+        subject,
+        senderMatch,
+        member: identifyMember(segment, senderMatch, isList),
+        statement: combineSegment(segment),
+        origin: fragments[0].origin,
+        text: message.lines
+          .slice(fragments[0].startLineIndex, fragments[fragments.length - 1].endLineIndex)
+          .join('\n'),
       };
     });
+}
+
+function toChatReport(attributed: AttributedStatement, currentMonth: Month): ChatReport {
+  const { message, subject, senderMatch, member, statement, text } = attributed;
+  const { participated, studies, hours, creditHours, isUncertain } = resolveFigures(statement);
+  const confidence = getConfidence(attributed, isUncertain);
+  const suggestedMembers = [senderMatch, subject].flatMap(
+    (match) => match?.members.slice(0, MAX_CANDIDATE_COUNT) ?? [],
+  );
+  const [month, otherMonth] = statement.months;
+  return {
+    participated,
+    studies,
+    hours,
+    creditHours,
+    sourceText: joinDetails(
+      [(confidence === 'none' || message.sender !== member?.displayName) && message.sender, text],
+      ': ',
+    ),
+    memberId: member?.id ?? null,
+    candidateIds: [...new Set(suggestedMembers.map(({ id }) => id))].slice(0, MAX_CANDIDATE_COUNT),
+    month: month && !otherMonth && month <= currentMonth ? month : null,
+    role: statement.isAuxiliary ? 'auxiliary_pioneer' : undefined,
+    confidence,
+  };
 }
 
 /** Returns an entry for each report in `text`, and for each message without one. Throws a ValidationError for text that is empty or too long. */
@@ -171,7 +178,9 @@ export function parseChatReports({
   if (text.length > MAX_CHAT_TEXT_LENGTH)
     throw new ValidationError('text', t('chatReports.errors.tooLong', { max: MAX_CHAT_TEXT_LENGTH }));
   const context = { memberIndex: createMemberIndex(members), currentMonth: getMonthOf(currentDate) };
-  const reports = splitMessages(text).flatMap((message) => parseMessage(message, context));
+  const reports = applyFollowUps(splitMessages(text).map((message) => listStatements(message, context))).map(
+    (attributed) => toChatReport(attributed, context.currentMonth),
+  );
   if (reports.length === 0) throw new ValidationError('text', t('chatReports.errors.empty'));
   return reports;
 }

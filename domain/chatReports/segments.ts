@@ -25,10 +25,7 @@ function splitParagraphs(fragments: Fragment[]): Fragment[][] {
   fragments.forEach((fragment, index) => {
     const previous = fragments[index - 1];
     const isBoundary =
-      !previous ||
-      fragment.startLineIndex > previous.endLineIndex ||
-      fragment.origin === 'sheaf' ||
-      (fragment.origin === 'afterComment' && previous.origin === 'sheaf');
+      !previous || fragment.startLineIndex > previous.endLineIndex || fragment.origin === 'sheaf';
     if (isBoundary) paragraphs.push([fragment]);
     else paragraphs[paragraphs.length - 1].push(fragment);
   });
@@ -79,7 +76,6 @@ export function groupSegments(fragments: Fragment[], { sender, lines }: ChatMess
 
       const isNewMessage =
         origin === 'sheaf' ||
-        (origin === 'afterComment' && segment?.fragments[0].origin === 'sheaf') ||
         (sender === null &&
           !!segment &&
           !isSigning &&
@@ -91,7 +87,7 @@ export function groupSegments(fragments: Fragment[], { sender, lines }: ChatMess
         !!segment?.subject &&
         segment.hasData &&
         hasReportData(statement) &&
-        /^\W*(me|mine|myself)\b/i.test(lines[fragment.startLineIndex]);
+        /^\W*(me|mine|myself)\b|\band (i|me|myself)\b/i.test(lines[fragment.startLineIndex]);
       const isNewMonth = !!month && !!segment?.hasData && !!segment.month && month !== segment.month;
       if (isNewMessage) heading = null;
 

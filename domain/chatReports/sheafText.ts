@@ -17,8 +17,6 @@ export interface SheafReport {
   /** From the name line, or from a "Name: " before the title. Empty when there is neither. */
   reporterName: string;
   statement: Statement;
-  /** A comment has no end marker, so the lines after `lineCount` may continue it. */
-  hasComment: boolean;
   lineCount: number;
 }
 
@@ -37,17 +35,15 @@ export function readSheafReport(
   const name = peekValue(NAME_PREFIX);
   if (name !== null) lineIndex++;
   const fields = mergeStatements([]);
-  let hasComment = false;
   for (const [line, prefix] of LINE_PREFIXES) {
     const value = peekValue(prefix);
     if (value === null) continue;
     const [, count, minutes = 0] = FIGURE_VALUE.exec(value) ?? [];
-    if (line === 'comment') hasComment = true;
-    else if (line === 'participated' && ANSWERS.includes(value))
+    if (line === 'participated' && ANSWERS.includes(value))
       fields.participationValues.push(value === ANSWERS[1]);
-    else if (line !== 'participated' && count)
+    else if (line !== 'participated' && line !== 'comment' && count)
       fields.figures.push([line, Number(count.replace(/,/g, '')) + Number(minutes) / 60]);
-    else break;
+    else if (line !== 'comment') break;
     lineIndex++;
   }
 
@@ -57,5 +53,5 @@ export function readSheafReport(
   const statement = month
     ? { ...fields, months: [month] }
     : mergeStatements([readStatement(listWords(title), currentMonth), fields]);
-  return { reporterName: name ?? sender.slice(0, -2), statement, hasComment, lineCount };
+  return { reporterName: name ?? sender.slice(0, -2), statement, lineCount };
 }

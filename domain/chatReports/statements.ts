@@ -1,6 +1,6 @@
 import { addMonths, type Month } from '@/domain/dates';
 
-import { type Figure, isZeroCount, readFigures } from './figures';
+import { type Figure, isZeroCount, readFigures, removeWithdrawnValue } from './figures';
 import { readMonth } from './months';
 import { isPunctuation, isUnknownWord, splitAfter } from './tokens';
 import {
@@ -101,10 +101,17 @@ function readClause(words: string[]): Statement {
 }
 
 function readSentence(words: string[], currentMonth: Month): Statement[] {
-  const statement = mergeStatements(splitAfter(words, /^([,;/|]|but|so)$/).map(readClause));
+  const statement = mergeStatements(
+    splitAfter(removeWithdrawnValue(words), /^([,;/|]|but|so)$/).map(readClause),
+  );
   const isRequest = words.includes('please') && words.includes('your');
   const isTentative = isRequest || words.some((word) => TENTATIVE_WORDS.has(word));
-  if (isTentative && !hasReportData(statement)) return [];
+  const isQuestionToAddressee =
+    statement.figures.length === 0 &&
+    words.at(-1) === '?' &&
+    /\b(did|have|were) you\b/.test(words.join(' ')) &&
+    !hasReportData(readClause(words.slice(0, words.indexOf('you'))));
+  if (isQuestionToAddressee || (isTentative && !hasReportData(statement))) return [];
   const months = words.flatMap((_, index) => readMonth(words, index, currentMonth) ?? []);
   const isUncertain =
     statement.isUncertain ||

@@ -85,7 +85,7 @@ export const HONORIFICS = createWordSet('brother bro br sister sis sr mr mrs ms'
 export const NON_SUBJECT_PREFIXES = createWordSet(
   'hi hello hey hiya dear morning afternoon evening thanks thx you cheers sorry with to at in',
 );
-export const SUBJECT_PREFIXES = createWordSet('for from of name publisher is it im am');
+export const SUBJECT_PREFIXES = createWordSet('for from of name publisher is it im am love regards');
 export const SUBJECT_SUFFIXES = createWordSet(
   'did had has was is got took went and also both here report reports reported says said',
 );
@@ -97,13 +97,13 @@ const COMMON_WORDS = createWordSet(`
   a about afraid after again all an any apologies are as away baptised baptized be best bible blessings but by can cart
   comment comments conducted cong congregation correction could couple date delay do does done door due during edited
   elder everyone family few field following forwarded get go good great greetings have home hope hospital how
-  ill info its just kind last late letter love many message month monthly much new note notes now number oh ok okay on
+  hall ill info its just jw kh kind last late letter love many message month monthly much new note notes now number oh ok okay on
   only or other overseer personal phone pioneer pioneered pioneering placed plus really reg regards regular remarks
   reporting return rp send sending sent showings shown sick so some still take telephone thank that the their them then
   there they this though too total totals unbaptised unbaptized unfortunately unwell update very warm well when wishes
   work worked writing year your youre brothers sisters friends please pls sir x xx xxx
   actually already altogether anyway attached below busy completed ended finally finished forgot gosh however made mate
-  oops ps reached right sadly same spent submitting today whoops
+  meant oops ps reached right sadly same spent submitting today typo whoops
 `);
 
 const WORD_COLLECTIONS = [

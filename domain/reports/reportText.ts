@@ -52,6 +52,7 @@ function hasContent({ role, figures, carriedInMinutes }: ReportContent, line: Re
   return Boolean(line === 'credit' ? figures.creditMinutes : figures[line]);
 }
 
+/** Each field takes one line, so that no part of a comment can be read as another field or report. */
 export function buildReportText(
   report: ReportContent,
   { reporterName, hiddenLines }: ReportTemplate,
@@ -61,5 +62,7 @@ export function buildReportText(
     t('reports.text.title', { month: formatMonth(report.month) }),
     ...(reporterName ? [`${t('reports.text.name')}: ${reporterName}`] : []),
     ...lines.map((line) => `${t(`reports.lines.${line}`)}: ${formatReportValue(report.figures, line)}`),
-  ].join('\n');
+  ]
+    .map((field) => field.replace(/\s*[\n\r\u2028\u2029]\s*/g, ' / '))
+    .join('\n');
 }

@@ -1,10 +1,10 @@
 import { parseChatReports } from '@/domain/chatReports';
-import members from '@/tests/fixtures/chatReports/members.json';
+import defaultMembers from '@/tests/fixtures/chatReports/members.json';
 
 const FIELD_NAMES = ['memberId', 'month', 'participated', 'studies', 'hours', 'creditHours'];
 
 /** Returns the reports in `text`, without the entries for messages that hold none. */
-export function parseFixtureText(text) {
+export function parseFixtureText(text, members = defaultMembers) {
   return parseChatReports({ text, members, currentDate: '2026-10-08' }).filter(
     ({ confidence }) => confidence !== 'none',
   );
@@ -14,8 +14,8 @@ export function parseFixtureText(text) {
  * Returns `exact`; `needsCorrection` when the preview asks something that the message answers, or omits a
  * report; or `wrong` when it names another member, or shows another month or figure as certain.
  */
-export function scoreMessage({ text, expected }) {
-  const reports = parseFixtureText(text);
+export function scoreMessage({ text, expected }, members) {
+  const reports = parseFixtureText(text, members);
   const listDifferences = (report, index) =>
     FIELD_NAMES.filter((name) => report[name] !== expected[index]?.[name]);
   const isWrong = reports.some((report, index) =>
