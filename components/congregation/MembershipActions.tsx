@@ -1,90 +1,86 @@
 import { useState } from 'react';
 
-import {
-  Button,
-  Field,
-  ListCard,
-  ListRow,
-  PeriodStepper,
-  Sheet,
-  useActionRunner,
-  useShowToast,
-} from '@/components/ui';
+import { Button, Field, ListCard, ListRow, PeriodStepper, Sheet, useShowToast } from '@/components/ui';
 import { t } from '@/constants/text';
-import { isArchived, type Member } from '@/domain/congregation';
-import { getMonthOf, getReportingMonth, type Month } from '@/domain/dates';
+import { buildReturnChanges, type Member } from '@/domain/congregation';
+import { addMonths, getMonthOf, getReportingMonth, type Month } from '@/domain/dates';
 import { useUpdateMember } from '@/hooks/congregation';
 import { useToday } from '@/hooks/core';
 import { getErrorMessage } from '@/services/errors';
 
-interface ArchiveSheetProps {
-  member: Member;
-  onArchive(endMonth: Month): Promise<void>;
+interface MonthSheetProps {
+  title: string;
+  label: string;
+  confirmLabel: string;
+  minimumMonth: Month;
+  onConfirm(month: Month): Promise<void>;
   onClose(): void;
 }
 
-function ArchiveSheet({ member: { membershipStartMonth }, onArchive, onClose }: ArchiveSheetProps) {
+function MonthSheet({ title, label, confirmLabel, minimumMonth, onConfirm, onClose }: MonthSheetProps) {
   const today = useToday();
   const reportingMonth = getReportingMonth(today);
-  const [endMonth, setEndMonth] = useState(
-    membershipStartMonth > reportingMonth ? membershipStartMonth : reportingMonth,
-  );
+  const [month, setMonth] = useState(minimumMonth > reportingMonth ? minimumMonth : reportingMonth);
   const [errorMessage, setErrorMessage] = useState<string>();
   return (
-    <Sheet title={t('congregation.detail.leave')} onClose={onClose}>
-      <Field label={t('congregation.fields.membershipEndMonth')} errorMessage={errorMessage}>
+    <Sheet title={title} onClose={onClose}>
+      <Field label={label} errorMessage={errorMessage}>
         <PeriodStepper
           period="month"
-          value={endMonth}
+          value={month}
+          minimumMonth={minimumMonth}
           maximumMonth={getMonthOf(today)}
-          onChange={setEndMonth}
+          onChange={setMonth}
         />
       </Field>
       <Button
-        icon="archive"
-        label={t('congregation.detail.archive')}
-        onPress={() => onArchive(endMonth).then(onClose, (error) => setErrorMessage(getErrorMessage(error)))}
+        label={confirmLabel}
+        onPress={() => onConfirm(month).then(onClose, (error) => setErrorMessage(getErrorMessage(error)))}
       />
     </Sheet>
   );
 }
 
 export function MembershipActions({ member }: { member: Member }) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<Omit<MonthSheetProps, 'onClose'> | null>(null);
   const updateMember = useUpdateMember();
-  const runAction = useActionRunner();
   const showToast = useShowToast();
+  const { id, membershipStartMonth, membershipEndMonth, absentMonths } = member;
 
-  async function setEndMonth(membershipEndMonth: Month | null) {
-    await updateMember(member.id, { membershipEndMonth });
-    showToast({
-      message: t(`congregation.detail.${membershipEndMonth ? 'archived' : 'restored'}`),
-      undo: () => updateMember(member.id, { membershipEndMonth: member.membershipEndMonth }),
-    });
+  async function saveMembership(changes: Partial<Member>, message: string) {
+    await updateMember(id, changes);
+    showToast({ message, undo: () => updateMember(id, { membershipEndMonth, absentMonths }) });
   }
+
+  const sheet: Omit<MonthSheetProps, 'onClose'> = membershipEndMonth
+    ? {
+        title: t('congregation.detail.restore'),
+        label: t('congregation.fields.returnMonth'),
+        confirmLabel: t('congregation.detail.restoreConfirm'),
+        minimumMonth: addMonths(membershipEndMonth, 1),
+        onConfirm: (month) =>
+          saveMembership(buildReturnChanges(member, month), t('congregation.detail.restored')),
+      }
+    : {
+        title: t('congregation.detail.leave'),
+        label: t('congregation.fields.membershipEndMonth'),
+        confirmLabel: t('congregation.detail.archive'),
+        minimumMonth: membershipStartMonth,
+        onConfirm: (month) =>
+          saveMembership({ membershipEndMonth: month }, t('congregation.detail.archived')),
+      };
 
   return (
     <>
       <ListCard>
-        {isArchived(member) ? (
-          <ListRow
-            icon="arrow-undo"
-            title={t('congregation.detail.restore')}
-            subtitle={t('congregation.detail.restoreHint')}
-            onPress={() => runAction(() => setEndMonth(null))}
-          />
-        ) : (
-          <ListRow
-            icon="archive"
-            title={t('congregation.detail.leave')}
-            subtitle={t('congregation.detail.leaveHint')}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        )}
+        <ListRow
+          icon={membershipEndMonth ? 'arrow-undo' : 'archive'}
+          title={sheet.title}
+          subtitle={t(`congregation.detail.${membershipEndMonth ? 'restoreHint' : 'leaveHint'}`)}
+          onPress={() => setOpenSheet(sheet)}
+        />
       </ListCard>
-      {isSheetOpen && (
-        <ArchiveSheet member={member} onArchive={setEndMonth} onClose={() => setIsSheetOpen(false)} />
-      )}
+      {openSheet && <MonthSheet {...openSheet} onClose={() => setOpenSheet(null)} />}
     </>
   );
 }

@@ -27,7 +27,8 @@ export function RecordCardTable({ card: { member, entries, totals } }: { card: R
     const label = formatMonth(month, 'monthName');
     if (!report) {
       const isExpected = isOnRoster(member, month) && month <= reportingMonth;
-      return { label, cells: [isExpected ? MISSING_CELL : null, null, null] };
+      const note = member.absentMonths?.includes(month) ? t('congregation.card.absent') : undefined;
+      return { label, note, cells: [isExpected ? MISSING_CELL : null, null, null] };
     }
     return {
       label,

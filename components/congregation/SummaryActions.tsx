@@ -5,13 +5,17 @@ import { useCloseMonth, useReopenMonth, useShareSummaryText } from '@/hooks/cong
 import { usePlatform } from '@/hooks/core';
 import type { CongregationSummary } from '@/services/congregation';
 
-export function SummaryActions({ summary: { month, figures, closedAt } }: { summary: CongregationSummary }) {
+import { useErasureWarning } from './useErasureWarning';
+
+export function SummaryActions({ summary }: { summary: CongregationSummary }) {
+  const { month, figures, closedAt } = summary;
   const { haptics } = usePlatform();
   const confirm = useConfirm();
   const runAction = useActionRunner();
   const closeMonth = useCloseMonth();
   const reopenMonth = useReopenMonth();
   const shareSummaryText = useShareSummaryText();
+  const getErasureWarning = useErasureWarning(summary);
 
   async function confirmClosing() {
     const isConfirmed =
@@ -29,7 +33,7 @@ export function SummaryActions({ summary: { month, figures, closedAt } }: { summ
   async function confirmReopening() {
     const isConfirmed = await confirm({
       title: t('congregation.summary.reopenTitle', { month: formatMonth(month) }),
-      message: t('congregation.summary.reopenMessage'),
+      message: (await getErasureWarning()) ?? t('congregation.summary.reopenMessage'),
       confirmLabel: t('congregation.summary.reopenConfirm'),
     });
     if (isConfirmed) await reopenMonth(month);

@@ -1,16 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Banner, useActionRunner } from '@/components/ui';
+import { Banner, useActionRunner, useConfirm } from '@/components/ui';
 import { t } from '@/constants/text';
-import { formatDay, toDay } from '@/domain/dates';
+import { formatDay, formatMonth, toDay } from '@/domain/dates';
 import { useCloseMonth } from '@/hooks/congregation';
 import type { CongregationSummary } from '@/services/congregation';
+
+import { useErasureWarning } from './useErasureWarning';
 
 export function SummaryStatus({ summary }: { summary: CongregationSummary }) {
   const navigation = useNavigation();
   const closeMonth = useCloseMonth();
   const runAction = useActionRunner();
+  const confirm = useConfirm();
+  const getErasureWarning = useErasureWarning(summary);
   const { month, figures, closedAt, correctedTotals } = summary;
+
+  async function updateTotals() {
+    const message = await getErasureWarning();
+    const isConfirmed =
+      message === null ||
+      (await confirm({
+        title: t('congregation.summary.corrected.updateTitle', { month: formatMonth(month) }),
+        message,
+        confirmLabel: t('congregation.summary.corrected.updateAnyway'),
+      }));
+    if (isConfirmed) await closeMonth(month);
+  }
+
   if (correctedTotals)
     return (
       <Banner
@@ -20,7 +37,7 @@ export function SummaryStatus({ summary }: { summary: CongregationSummary }) {
         actions={[
           {
             label: t('congregation.summary.corrected.update'),
-            onPress: () => runAction(() => closeMonth(month)),
+            onPress: () => runAction(updateTotals),
           },
         ]}
       />

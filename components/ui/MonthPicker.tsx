@@ -31,9 +31,10 @@ export function PeriodStepper({
   period,
   value,
   onChange,
+  minimumMonth = getMonthOf(MIN_DATE),
   maximumMonth = getMonthOf(MAX_DATE),
   onTitlePress,
-}: PeriodPickerProps & { period: 'month' | 'year'; onTitlePress?(): void }) {
+}: PeriodPickerProps & { period: 'month' | 'year'; minimumMonth?: Month; onTitlePress?(): void }) {
   const isMonth = period === 'month';
   const previousValue = addMonths(value, isMonth ? -1 : -12);
   const nextValue = addMonths(value, isMonth ? 1 : 12);
@@ -48,7 +49,7 @@ export function PeriodStepper({
         variant="secondary"
         icon="chevron-back"
         label={t(isMonth ? 'common.previousMonth' : 'common.previousYear')}
-        isDisabled={previousValue < getMonthOf(MIN_DATE)}
+        isDisabled={previousValue < minimumMonth}
         onPress={() => onChange(previousValue)}
       />
       {onTitlePress ? (

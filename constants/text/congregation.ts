@@ -10,6 +10,7 @@ export const congregation = {
     role: 'Role',
     membershipStartMonth: 'First month on the roster',
     membershipEndMonth: 'Last month on the roster',
+    returnMonth: 'First month back',
   },
   figures: {
     month: 'Month',
@@ -79,7 +80,7 @@ export const congregation = {
     existingGroups: 'Existing groups',
     roleHint:
       'Reports already recorded keep their role and group. For one month as an auxiliary pioneer, use that report’s options.',
-    startHint: 'Reports are expected from this month on.',
+    startHint: 'Reports are expected, and counted, from this month on. Closed months keep their totals.',
     namesake: 'Another member has this name ({{details}}). That is fine if they are two people.',
   },
   detail: {
@@ -91,13 +92,14 @@ export const congregation = {
     archive: 'Archive member',
     archived: 'Member archived',
     restore: 'Return to the roster',
-    restoreHint: 'Reports are expected again.',
+    restoreHint: 'No reports are expected for the months away.',
+    restoreConfirm: 'Return member',
     restored: 'Back on the roster',
     membership: 'Membership',
     erase: 'Erase member',
     eraseTitle: 'Erase {{name}}?',
     eraseMessage:
-      'Their record card and assignments are deleted for good. Closed months keep their totals. If they have moved away, use “Mark as left” instead.',
+      'Their record card and assignments are deleted for good. Closed months keep their totals unless you reopen or update them. If they have moved away, use “Mark as left” instead.',
   },
   card: {
     title: 'Record card',
@@ -105,6 +107,7 @@ export const congregation = {
     editHint:
       'Tap a month to record “shared”. Months before {{month}} go on this card only, and add to no totals.',
     history: 'On this card only',
+    absent: 'Not on the roster',
     late: 'Late, counted in {{month}}',
     credit: '{{hours, number}} h credit',
   },
@@ -202,12 +205,17 @@ export const congregation = {
     reopenConfirm: 'Reopen month',
     reopenTitle: 'Reopen {{month}}?',
     reopenMessage:
-      'The totals are worked out again from the reports you hold now, without erased members. Late reports stay in the month that counted them.',
+      'The totals are worked out again from the reports you hold now. Late reports stay in the month that counted them.',
+    erasureWarning:
+      'The closed totals include someone you have since erased. They will be worked out again without that person, and this cannot be undone.',
+    figureChange: '{{label}}: from {{previousValue, number}} to {{currentValue, number}}',
     corrected: {
       title: 'A report was corrected after closing',
       message:
         'The totals below are as closed. They would now be: reports {{reportCount, number}}, studies {{studies, number}}, hours {{hours, number}}.',
       update: 'Update the totals',
+      updateTitle: 'Update {{month}}?',
+      updateAnyway: 'Update anyway',
     },
   },
   exports: {

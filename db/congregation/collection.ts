@@ -97,7 +97,9 @@ const selectProgressJson = prepareQuery<{ month: Month }>()((builder, bind) => {
   const roster = builder
     .selectFrom('derivedRosterCounts')
     .select(['group', sql`sum(memberCount)`.as('memberCount')])
-    .where(sql<boolean>`${bind('month')} BETWEEN startMonth AND endMonth`)
+    .where(
+      sql<boolean>`${bind('month')} BETWEEN startMonth AND endMonth AND NOT instr(absentMonths, ${bind('month')})`,
+    )
     .groupBy('group');
   return builder
     .selectFrom(roster.as('roster'))

@@ -2,7 +2,7 @@ import { type Row, toSqlBoolean } from '@/db/columns';
 import { sql } from '@/db/kysely';
 import { prepareQuery } from '@/db/queries';
 import type { Database } from '@/db/schema';
-import type { Member, MemberReport, ReportKey } from '@/domain/congregation';
+import type { MemberReport, ReportKey } from '@/domain/congregation';
 import type { Month } from '@/domain/dates';
 
 const isInOpenMonth = sql<boolean>`coalesce(countedMonth, month) NOT IN (SELECT month FROM closedMonths)`;
@@ -58,30 +58,15 @@ export async function deleteMemberReport(database: Database, { memberId, month }
     .execute();
 }
 
-export async function selectLastReportMonth(database: Database, memberId: string): Promise<Month | null> {
-  const row = await database
+/** Orders by month. */
+export async function selectMemberHistory(database: Database, memberId: string): Promise<MemberReport[]> {
+  const rows = await database
     .selectFrom('memberReports')
-    .select('month')
+    .selectAll()
     .where('memberId', '=', memberId)
-    .orderBy('month', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return row?.month ?? null;
-}
-
-/**
- * After `membershipStartMonth` changes, turns the reports before it into history, and counts the history
- * from it onward in its own month. A report that a closed month counts, or would count, is left unchanged.
- */
-export async function reclassifyMemberHistory(database: Database, member: Member): Promise<void> {
-  await database
-    .updateTable('memberReports')
-    .set({
-      countedMonth: sql`iif(month < ${member.membershipStartMonth}, NULL, coalesce(countedMonth, month))`,
-    })
-    .where('memberId', '=', member.id)
-    .where(isInOpenMonth)
+    .orderBy('month')
     .execute();
+  return rows.map(toMemberReport);
 }
 
 export async function renameOpenReportsGroup(

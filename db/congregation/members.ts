@@ -11,7 +11,7 @@ import {
   toMemberStatus,
 } from '@/domain/congregation';
 import { listMonths, type Month } from '@/domain/dates';
-import { getSearchTerms, normalizeText } from '@/utils/text';
+import { getSearchTerms, normalizeText, toNaturalSortKey } from '@/utils/text';
 
 const MEMBER_COLUMNS = [
   'id',
@@ -20,18 +20,23 @@ const MEMBER_COLUMNS = [
   'role',
   'membershipStartMonth',
   'membershipEndMonth',
+  'absentMonths',
 ] as const;
 
-/** SQLite compares bytes, so digit runs are padded (2 before 10) and a prefix puts "no group" last. */
+export function toMember(row: Omit<Member, 'absentMonths'> & { absentMonths: string }): Member {
+  return { ...row, absentMonths: JSON.parse(row.absentMonths) };
+}
+
+/** The prefix puts "no group" last. */
 function toGroupSortKey(group: string): string {
-  const paddedText = normalizeText(group).replace(/\d+/g, (digits) => digits.padStart(6, '0'));
-  return group === '' ? '1' : `0${paddedText}\n${group}`;
+  return group === '' ? '1' : `0${toNaturalSortKey(group)}\n${group}`;
 }
 
 export function toMemberRow(member: Member) {
   const name = normalizeText(member.displayName);
   return {
     ...member,
+    absentMonths: JSON.stringify(member.absentMonths ?? []),
     searchText: `${name}\n${normalizeText(member.group)}`,
     sortKey: `${toGroupSortKey(member.group)}\n${name}`,
   };
@@ -39,7 +44,8 @@ export function toMemberRow(member: Member) {
 
 /** The SQL form of `isOnRoster`. */
 export function buildRosterCondition(month: Month | RawBuilder<Month>) {
-  return sql<boolean>`${month} BETWEEN membershipStartMonth AND coalesce(membershipEndMonth, ${month})`;
+  return sql<boolean>`${month} BETWEEN membershipStartMonth AND coalesce(membershipEndMonth, ${month})
+    AND NOT instr(absentMonths, ${month})`;
 }
 
 const selectMemberRows = prepareQuery<{ memberId: string }>()((builder, bind) =>
@@ -47,12 +53,18 @@ const selectMemberRows = prepareQuery<{ memberId: string }>()((builder, bind) =>
 );
 
 export async function selectMember(database: Database, memberId: string): Promise<Member | null> {
-  return (await selectMemberRows(database, { memberId })).at(0) ?? null;
+  return (await selectMemberRows(database, { memberId })).map(toMember).at(0) ?? null;
 }
 
 /** Orders by name. */
-export function selectMembers(database: Database): Promise<Member[]> {
-  return database.selectFrom('members').select(MEMBER_COLUMNS).orderBy('searchText').orderBy('id').execute();
+export async function selectMembers(database: Database): Promise<Member[]> {
+  const rows = await database
+    .selectFrom('members')
+    .select(MEMBER_COLUMNS)
+    .orderBy('searchText')
+    .orderBy('id')
+    .execute();
+  return rows.map(toMember);
 }
 
 export function countMembers(database: Database) {
@@ -96,7 +108,7 @@ export async function selectMemberPage(
   const missedMonthCount = sql<number>`(
     SELECT count(*) FROM json_each(${JSON.stringify(listMonths(getActivityWindowStart(endMonth), endMonth))}) AS months
     LEFT JOIN memberReports ON month = months.value AND memberId = members.id
-    WHERE coalesce(NOT participated, months.value >= membershipStartMonth))`;
+    WHERE coalesce(NOT participated, months.value >= membershipStartMonth AND NOT instr(absentMonths, months.value)))`;
   let query = database
     .selectFrom('members')
     .select([...MEMBER_COLUMNS, missedMonthCount.as('missedCount')])
@@ -105,7 +117,7 @@ export async function selectMemberPage(
     query = query.where(sql<boolean>`instr(searchText, ${term})`);
   if (category === 'notRegular') query = query.where(missedMonthCount, '>', 0);
   const rows = await query.orderBy('searchText').orderBy('id').limit(limit).offset(offset).execute();
-  return rows.map(({ missedCount, ...member }) => ({ ...member, status: toMemberStatus(missedCount) }));
+  return rows.map(({ missedCount, ...row }) => ({ ...toMember(row), status: toMemberStatus(missedCount) }));
 }
 
 export async function updateMemberRow(database: Database, member: Member): Promise<void> {

@@ -1,3 +1,4 @@
+import { buildRosterCondition } from '@/db/congregation';
 import { sql } from '@/db/kysely';
 import { prepareQuery } from '@/db/queries';
 import type { Database } from '@/db/schema';
@@ -48,13 +49,7 @@ const selectNextAssignments = prepareQuery<{ currentDateTime: LocalDateTime }>()
 
 const selectMonthFlags = prepareQuery<{ month: Month }>()((builder, bind) => {
   const month = bind('month');
-  const roster = builder
-    .selectFrom('members')
-    .select('id')
-    .where('membershipStartMonth', '<=', month)
-    .where((expression) =>
-      expression('membershipEndMonth', 'is', null).or('membershipEndMonth', '>=', month),
-    );
+  const roster = builder.selectFrom('members').select('id').where(buildRosterCondition(month));
   const missingMembers = roster.where(({ not, exists, selectFrom }) =>
     not(
       exists(

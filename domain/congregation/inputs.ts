@@ -14,6 +14,7 @@ export const memberSchema = z
     role: z.enum(ROLES).default('publisher'),
     membershipStartMonth: monthSchema,
     membershipEndMonth: monthSchema.nullable().default(null),
+    absentMonths: z.array(monthSchema).optional(),
   })
   .refine(
     (member) =>

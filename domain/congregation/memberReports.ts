@@ -1,6 +1,7 @@
 import { addMonths, type Month } from '@/domain/dates';
 
 import type { MemberReportFields, MemberReportInput } from './inputs';
+import { isHistoryMonth } from './members';
 import type { Member, MemberReport, ReportKey } from './models';
 
 /** Returns `month` itself if it is open. */
@@ -12,6 +13,24 @@ export function findNextOpenMonth(month: Month, closedMonths: ReadonlySet<Month>
 
 export function isLateReport({ month, countedMonth }: Pick<MemberReport, 'month' | 'countedMonth'>): boolean {
   return countedMonth !== null && countedMonth > month;
+}
+
+function findCountedMonth(member: Member, month: Month, closedMonths: ReadonlySet<Month>): Month | null {
+  return isHistoryMonth(member, month) ? null : findNextOpenMonth(month, closedMonths);
+}
+
+/**
+ * Returns a report's `countedMonth` after the membership of `member` has changed. It changes only to or
+ * from null, and never from or to a closed month, so no stored summary gains or loses a report.
+ */
+export function reclassifyCountedMonth(
+  { month, countedMonth }: MemberReport,
+  member: Member,
+  closedMonths: ReadonlySet<Month>,
+): Month | null {
+  const isRetained =
+    countedMonth !== null && (closedMonths.has(countedMonth) || !isHistoryMonth(member, month));
+  return isRetained ? countedMonth : findCountedMonth(member, month, closedMonths);
 }
 
 /** A correction keeps the group, `countedMonth` and `receivedAt` of `previousReport`. */
@@ -31,8 +50,7 @@ export function buildMemberReport({
   const role = fields.role ?? previousReport?.role ?? member.role;
   return {
     group: member.group,
-    countedMonth:
-      fields.month < member.membershipStartMonth ? null : findNextOpenMonth(fields.month, closedMonths),
+    countedMonth: findCountedMonth(member, fields.month, closedMonths),
     receivedAt,
     ...previousReport,
     ...fields,

@@ -14,7 +14,24 @@ export function getActivityWindowStart(endMonth: Month): Month {
 }
 
 export function isOnRoster(member: Member, month: Month): boolean {
-  return member.membershipStartMonth <= month && month <= (member.membershipEndMonth ?? month);
+  return !isHistoryMonth(member, month) && month <= (member.membershipEndMonth ?? month);
+}
+
+/** Whether `month` is before the membership or in a gap of it. Its report is optional, and counts in no summary. */
+export function isHistoryMonth({ membershipStartMonth, absentMonths }: Member, month: Month): boolean {
+  return month < membershipStartMonth || absentMonths?.includes(month) === true;
+}
+
+/** Returns the fields that put an archived member back on the roster from `returnMonth`. */
+export function buildReturnChanges(
+  { membershipEndMonth, absentMonths = [] }: Member,
+  returnMonth: Month,
+): Pick<Member, 'membershipEndMonth' | 'absentMonths'> {
+  const gapMonths = listMonths(addMonths(membershipEndMonth ?? returnMonth, 1), returnMonth);
+  return {
+    membershipEndMonth: null,
+    absentMonths: [...new Set([...absentMonths, ...gapMonths])].filter((month) => month < returnMonth),
+  };
 }
 
 export function isArchived(member: Member): boolean {
@@ -37,7 +54,7 @@ export function calculateMemberStatus({
 }): MemberStatus {
   const missedMonths = listMonths(getActivityWindowStart(endMonth), endMonth).filter((month) => {
     const report = reports.find((other) => other.memberId === member.id && other.month === month);
-    return report ? !report.participated : month >= member.membershipStartMonth;
+    return report ? !report.participated : !isHistoryMonth(member, month);
   });
   return toMemberStatus(missedMonths.length);
 }

@@ -5,7 +5,7 @@ import { joinDetails } from '@/utils/text';
 import { isLateReport } from './memberReports';
 import { formatGroup } from './members';
 import type { Member, ReportEntry } from './models';
-import { COUNTED_ROLES, type SummaryFigures } from './summary';
+import { COUNTED_ROLES, type SummaryFigures, TOTAL_NAMES } from './summary';
 
 function formatFigure(label: string, value: number): string {
   return `${label}: ${formatNumber(value)}`;
@@ -35,6 +35,23 @@ export function buildSummaryText(month: Month, figures: SummaryFigures): string 
   const lateNote =
     figures.lateReportCount > 0 && t('congregation.summary.includesLate', { count: figures.lateReportCount });
   return joinDetails([heading, ...roleSections, lateNote], '\n\n');
+}
+
+/** Returns a line such as "Reports: from 118 to 117" for each of the main figures that differs. */
+export function listFigureChanges(previous: SummaryFigures, current: SummaryFigures): string[] {
+  const comparisons = [
+    ['activePublishers', previous.activePublisherCount, current.activePublisherCount] as const,
+    ...TOTAL_NAMES.map((name) => [name, previous.totals[name], current.totals[name]] as const),
+  ];
+  return comparisons
+    .filter(([, previousValue, currentValue]) => previousValue !== currentValue)
+    .map(([name, previousValue, currentValue]) =>
+      t('congregation.summary.figureChange', {
+        label: t(`congregation.figures.${name}`),
+        previousValue,
+        currentValue,
+      }),
+    );
 }
 
 /** `members` must be ordered by group. */

@@ -9,6 +9,8 @@ export interface Member {
   membershipStartMonth: Month;
   /** The last month on the roster, or null. */
   membershipEndMonth: Month | null;
+  /** The months off the roster between leaving and returning. */
+  absentMonths?: Month[];
 }
 
 export interface MemberReport {

@@ -6,6 +6,7 @@ import {
   closeMonth,
   getCongregationDashboard,
   getCongregationSummary,
+  getFiguresAfterErasure,
   listLateReports,
   listSummaryTrend,
   reopenMonth,
@@ -42,6 +43,7 @@ export function useCongregationSummary(month: Month) {
 }
 
 export const useCloseMonth = () => useServiceMutation(closeMonth);
+export const useGetFiguresAfterErasure = () => useServiceMutation(getFiguresAfterErasure);
 export const useReopenMonth = () => useServiceMutation(reopenMonth);
 export const useShareSummaryText = () => useServiceMutation(shareSummaryText);
 export const useExportSummary = () => useServiceMutation(exportSummary);

@@ -1,3 +1,4 @@
+import { buildReturnChanges } from '@/domain/congregation';
 import { listMonths } from '@/domain/dates';
 import { createTestContext } from '@/tests/support/testContext';
 
@@ -8,7 +9,9 @@ import {
   getCollectionProgress,
   getCongregationDashboard,
   getCongregationSummary,
+  getMember,
   getMemberRecord,
+  listCollectionEntries,
   listGroups,
   listMembers,
   listMembersWithStatus,
@@ -66,7 +69,7 @@ test('leaving archives a member and keeps earlier totals', async () => {
   await expect(recordMonths(memberId, '2026-12', '2026-12')).rejects.toThrow('Ana left before December 2026');
 });
 
-test('changing the start month reclassifies reports in open months only', async () => {
+test('changing the start month moves reports into and out of open months only', async () => {
   const [memberId] = await addMembers(context, [{ displayName: 'Ana', membershipStartMonth: '2026-11' }]);
   await closeMonth(context, '2026-09');
   await recordMonths(memberId, '2026-09', '2026-11');
@@ -78,8 +81,48 @@ test('changing the start month reclassifies reports in open months only', async 
     return entries.slice(0, 3).map(({ report }) => report.countedMonth);
   }
 
-  expect(await setStartMonth('2026-09')).toEqual([null, '2026-10', '2026-11']);
+  expect(await setStartMonth('2026-09')).toEqual(['2026-10', '2026-10', '2026-11']);
   expect(await setStartMonth('2026-12')).toEqual([null, null, '2026-11']);
+});
+
+test('a late report counts again when a wrong start month is changed back', async () => {
+  const [memberId] = await addMembers(context, [{ displayName: 'Ana', membershipStartMonth: '2026-11' }]);
+  await closeMonth(context, '2026-11');
+  await recordMonths(memberId, '2026-11', '2026-11');
+  for (const membershipStartMonth of ['2026-12', '2026-11'])
+    await updateMember(context, memberId, { membershipStartMonth });
+  expect((await getCongregationSummary(context, '2026-12')).figures.lateReportCount).toBe(1);
+});
+
+test('the months between leaving and returning are not missing, and their reports are history', async () => {
+  const [memberId] = await addMembers(context, [{ displayName: 'Ana', membershipStartMonth: '2026-06' }]);
+  for (const [endMonth, returnMonth] of [
+    ['2026-06', '2026-08'],
+    ['2026-08', '2026-12'],
+  ]) {
+    await recordMonths(memberId, endMonth, endMonth);
+    await updateMember(context, memberId, { membershipEndMonth: endMonth });
+    await updateMember(
+      context,
+      memberId,
+      buildReturnChanges(await getMember(context, memberId), returnMonth),
+    );
+  }
+  await recordMonths(memberId, '2026-10', '2026-10');
+
+  expect(await listStatuses({ category: 'current' })).toEqual(['Ana: regular']);
+  expect((await getMemberRecord(context, memberId, '2026-09')).status).toBe('regular');
+  for (const month of ['2026-07', '2026-09', '2026-10', '2026-11']) {
+    expect(await listCollectionEntries(context, { month, status: 'all' }, { offset: 0, limit: 1 })).toEqual(
+      [],
+    );
+    expect((await getCongregationSummary(context, month)).figures).toMatchObject({
+      totals: { reportCount: 0 },
+      activePublisherCount: 0,
+      missingReportCount: 0,
+    });
+  }
+  expect(await getCollectionProgress(context, '2026-12')).toMatchObject({ memberCount: 1, receivedCount: 0 });
 });
 
 test('the reporting month affects a status once it is closed or past its deadline', async () => {

@@ -1,18 +1,19 @@
 import { t } from '@/constants/text';
 import {
   deleteMemberRow,
+  markMemberErased,
   type MemberFilter,
   type MemberWithStatus,
-  reclassifyMemberHistory,
   renameOpenReportsGroup,
   selectClosedMonths,
   selectGroups,
-  selectLastReportMonth,
   selectMember,
+  selectMemberHistory,
   selectMemberPage,
   selectMembers,
   toMemberRow,
   updateMemberRow,
+  upsertMemberReport,
 } from '@/db/congregation';
 import { insertRows, type Page } from '@/db/queries';
 import type { Database } from '@/db/schema';
@@ -23,6 +24,7 @@ import {
   type MemberInput,
   memberSchema,
   type NewMemberInput,
+  reclassifyCountedMonth,
 } from '@/domain/congregation';
 import { addMonths, formatMonth, getReportingMonth, type Month } from '@/domain/dates';
 import { parseInput, ValidationError } from '@/domain/validation';
@@ -70,7 +72,8 @@ export function updateMember(
   return commitChange(context, ['members', 'memberReports'], async (transaction) => {
     const previous = await requireMember(transaction, memberId);
     const fields = parseInput(memberSchema, { ...previous, ...changes });
-    const lastReportMonth = await selectLastReportMonth(transaction, memberId);
+    const reports = await selectMemberHistory(transaction, memberId);
+    const lastReportMonth = reports.at(-1)?.month;
     if (fields.membershipEndMonth && lastReportMonth && lastReportMonth > fields.membershipEndMonth)
       throw new ValidationError(
         'membershipEndMonth',
@@ -79,16 +82,22 @@ export function updateMember(
     const resolveGroup = createGroupResolver(await selectGroups(transaction));
     const member = { ...fields, id: memberId, group: resolveGroup(fields.group) };
     await updateMemberRow(transaction, member);
-    if (member.membershipStartMonth !== previous.membershipStartMonth)
-      await reclassifyMemberHistory(transaction, member);
+    if (reports.length === 0) return;
+    const closedMonths = await selectClosedMonths(transaction, reports[0].month);
+    for (const report of reports) {
+      const countedMonth = reclassifyCountedMonth(report, member, closedMonths);
+      if (countedMonth !== report.countedMonth)
+        await upsertMemberReport(transaction, { ...report, countedMonth });
+    }
   });
 }
 
 /** Erases the member with their reports and assignments. Closed summaries keep their totals. */
 export function eraseMember(context: ServiceContext, memberId: string): Promise<void> {
-  return commitChange(context, ['members', 'memberReports', 'assignments'], (transaction) =>
-    deleteMemberRow(transaction, memberId),
-  );
+  return commitChange(context, ['members', 'memberReports', 'assignments'], async (transaction) => {
+    await markMemberErased(transaction, memberId);
+    await deleteMemberRow(transaction, memberId);
+  });
 }
 
 /** Merges the two groups if the new name is in use. Closed months keep the old name. */

@@ -6,12 +6,12 @@ import {
   getActivityWindowStart,
   isArchived,
   isOnRoster,
-  type MemberReport,
   type MemberStatus,
   type RecordCard,
 } from '@/domain/congregation';
 import { addMonths, type Month } from '@/domain/dates';
 import type { ServiceContext } from '@/services/context';
+import { groupItems } from '@/utils/groupItems';
 
 import { getStatusEndMonth } from './members';
 
@@ -26,13 +26,6 @@ export interface MemberRecord extends RecordCard {
   status: MemberStatus | 'archived';
 }
 
-function groupReportsByMember(reports: MemberReport[]): Map<string, MemberReport[]> {
-  const reportsByMemberId = new Map<string, MemberReport[]>();
-  for (const report of reports)
-    reportsByMemberId.set(report.memberId, [...(reportsByMemberId.get(report.memberId) ?? []), report]);
-  return reportsByMemberId;
-}
-
 /** Orders by group, then by name. Unless asked for by id, a member with no part in the year is left out. */
 export async function listMemberRecords(
   context: ServiceContext,
@@ -41,7 +34,9 @@ export async function listMemberRecords(
 ): Promise<MemberRecord[]> {
   const { database } = context;
   const loadReports = async (startMonth: Month, endMonth: Month) =>
-    groupReportsByMember(await selectMemberReports(database, { startMonth, endMonth, memberId }));
+    groupItems(await selectMemberReports(database, { startMonth, endMonth, memberId }), (report) => [
+      report.memberId,
+    ]);
   const endMonth = await getStatusEndMonth(context);
   const members = memberId ? [await selectMember(database, memberId)] : await selectMembers(database);
   const yearReports = await loadReports(yearStartMonth, addMonths(yearStartMonth, 11));

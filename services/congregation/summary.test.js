@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 
-import { selectMemberReports } from '@/db/congregation';
-import { calculateCongregationSummary, calculateMemberStatus, toSummaryFigures } from '@/domain/congregation';
+import { selectMemberReports, selectSummaryTotals } from '@/db/congregation';
+import {
+  buildReturnChanges,
+  calculateCongregationSummary,
+  calculateMemberStatus,
+  listFigureChanges,
+  toSummaryFigures,
+} from '@/domain/congregation';
 import { listMonths } from '@/domain/dates';
 import { ROLES } from '@/domain/roles';
 import { ValidationError } from '@/domain/validation';
@@ -12,6 +18,7 @@ import {
   closeMonth,
   eraseMember,
   getCongregationSummary,
+  getFiguresAfterErasure,
   getMemberRecord,
   getStatusEndMonth,
   listLateReports,
@@ -21,6 +28,7 @@ import {
   recordReports,
   removeReport,
   reopenMonth,
+  requireMember,
   updateMember,
   updateReport,
 } from '.';
@@ -136,6 +144,24 @@ test('a closed summary identifies no member and keeps its totals after an erasur
   for (const identifier of ['Member ', ...memberIds]) expect(storedText).not.toContain(identifier);
 });
 
+test('getFiguresAfterErasure gives the lower figures of each closed month that counted the member', async () => {
+  const [memberId] = await addRoster(1, { membershipStartMonth: '2026-10', membershipEndMonth: '2026-11' });
+  await recordShared([memberId], '2026-10');
+  for (const month of listMonths('2026-09', '2026-11')) await closeMonth(context, month);
+  await recordShared([memberId], '2026-11');
+  await closeMonth(context, '2026-12');
+
+  await eraseMember(context, memberId);
+
+  const listChanges = async (month) =>
+    listFigureChanges(await getFigures(month), await getFiguresAfterErasure(context, month));
+  expect(await getFiguresAfterErasure(context, '2026-09')).toBeNull();
+  expect(await listChanges('2026-11')).toEqual(['Active publishers: from 1 to 0']);
+  expect(await listChanges('2026-12')).toEqual(['Reports: from 1 to 0']);
+  await closeMonth(context, '2026-12');
+  expect(await getFiguresAfterErasure(context, '2026-12')).toBeNull();
+});
+
 test('a correction leaves a closed summary unchanged until it is updated', async () => {
   const [memberId] = await addRoster(1);
   const key = { memberId, month: '2026-09' };
@@ -202,6 +228,12 @@ describe('after any sequence of operations', () => {
       move: () => updateMember(context, memberId, { group: role, role }),
       join: () => updateMember(context, memberId, { membershipStartMonth: month, membershipEndMonth: null }),
       leave: () => updateMember(context, memberId, { membershipEndMonth: month }),
+      rejoin: async () =>
+        updateMember(
+          context,
+          memberId,
+          buildReturnChanges(await requireMember(context.database, memberId), month),
+        ),
       erase: () => (participated ? null : eraseMember(context, memberId)),
     };
     try {
@@ -219,22 +251,38 @@ describe('after any sequence of operations', () => {
   }
 
   test('a report is counted in at most one summary, and in exactly one when it counts', async () => {
-    const property = fc.asyncProperty(createOperationsArbitrary([]), async (operations) => {
+    const property = fc.asyncProperty(createOperationsArbitrary(['join']), async (operations) => {
       const memberIds = await resetRoster();
       const closedMonths = new Set();
       const expectedReports = new Map();
+      const startMonths = memberIds.map((_, index) => MONTHS[index % 2]);
+      const listCountedMonths = (memberIndex, month) =>
+        month < startMonths[memberIndex]
+          ? []
+          : [SUMMARY_MONTHS.find((other) => other >= month && !closedMonths.has(other))];
+      const recalculateClosedTotals = () =>
+        Promise.all([...closedMonths].map((month) => selectSummaryTotals(context.database, month)));
       for (const operation of operations) {
-        if (!(await applyOperation(memberIds, operation))) continue;
         const { kind, memberIndex, month } = operation;
+        const expectedClosedTotals = kind === 'join' && (await recalculateClosedTotals());
+        if (!(await applyOperation(memberIds, operation))) continue;
+        if (kind === 'join') {
+          expect(await recalculateClosedTotals()).toEqual(expectedClosedTotals);
+          startMonths[memberIndex] = month;
+          for (const reportMonth of MONTHS) {
+            const report = expectedReports.get(`${memberIndex} ${reportMonth}`);
+            const countedMonth = report?.countedMonths[0];
+            if (report && !closedMonths.has(countedMonth) && (!countedMonth || reportMonth < month))
+              report.countedMonths = listCountedMonths(memberIndex, reportMonth);
+          }
+        }
         const key = `${memberIndex} ${month}`;
         if (kind === 'close') closedMonths.add(month);
         if (kind === 'reopen') closedMonths.delete(month);
         if (kind === 'remove') expectedReports.delete(key);
         if (kind !== 'record') continue;
-        const isHistory = month < MONTHS[memberIndex % 2];
-        const openMonth = SUMMARY_MONTHS.find((other) => other >= month && !closedMonths.has(other));
         expectedReports.set(key, {
-          countedMonths: isHistory ? [] : [openMonth],
+          countedMonths: listCountedMonths(memberIndex, month),
           ...expectedReports.get(key),
           isCounted: operation.participated && operation.role !== 'special_pioneer',
         });
@@ -264,7 +312,14 @@ describe('after any sequence of operations', () => {
   }, 60_000);
 
   test('the figures and statuses from SQL equal those of the pure functions', async () => {
-    const operationsArbitrary = createOperationsArbitrary(['move', 'join', 'leave', 'erase']);
+    const operationsArbitrary = createOperationsArbitrary([
+      'move',
+      'join',
+      'leave',
+      'leave',
+      'rejoin',
+      'erase',
+    ]);
     const property = fc.asyncProperty(operationsArbitrary, async (operations) => {
       const memberIds = await resetRoster();
       for (const operation of operations) await applyOperation(memberIds, operation);

@@ -89,6 +89,15 @@ async function calculateFigures(database: Database, month: Month): Promise<Summa
   return toSummaryFigures(calculateCongregationSummary({ month, members, reports }));
 }
 
+/** Returns what reopening or updating `month` would give, or null unless a member whom it counts was erased. */
+export async function getFiguresAfterErasure(
+  { database }: ServiceContext,
+  month: Month,
+): Promise<SummaryFigures | null> {
+  const closed = (await selectClosedSummaries(database, [month])).at(0);
+  return closed?.hasErasedMember ? calculateFigures(database, month) : null;
+}
+
 /** Stores the summary of `month`. Closing a closed month replaces its summary with the current figures. */
 export async function closeMonth(context: ServiceContext, month: Month): Promise<void> {
   assertMonthHasStarted(context, month);

@@ -8,11 +8,12 @@ CREATE TABLE members (
   role TEXT NOT NULL ${checkRole('role')},
   membershipStartMonth TEXT NOT NULL ${checkMonth('membershipStartMonth')},
   membershipEndMonth TEXT ${checkMonth('membershipEndMonth')},
+  absentMonths TEXT NOT NULL DEFAULT '[]' CHECK (json_type(absentMonths) = 'array'),
   searchText TEXT NOT NULL DEFAULT '',
   sortKey TEXT NOT NULL DEFAULT ''
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX membersByName ON members (searchText);
-CREATE INDEX membersByGroup ON members (sortKey, id, membershipStartMonth, membershipEndMonth, displayName, "group", role);
+CREATE INDEX membersByGroup ON members (sortKey, id, membershipStartMonth, membershipEndMonth, absentMonths, displayName, "group", role);
 
 CREATE TABLE memberReports (
   month TEXT NOT NULL ${checkMonth('month')},
@@ -34,12 +35,14 @@ CREATE TABLE closedMonths (
   month TEXT PRIMARY KEY ${checkMonth('month')},
   summary TEXT NOT NULL CHECK (json_type(summary) = 'object'),
   closedAt TEXT NOT NULL,
-  hasCorrections INTEGER NOT NULL DEFAULT 0 ${checkBoolean('hasCorrections')}
+  hasCorrections INTEGER NOT NULL DEFAULT 0 ${checkBoolean('hasCorrections')},
+  hasErasedMember INTEGER NOT NULL DEFAULT 0 ${checkBoolean('hasErasedMember')}
 ) STRICT;`;
 
 function buildRosterAdjustment(row: 'OLD' | 'NEW'): string {
   return `INSERT INTO derivedRosterCounts
-    VALUES (${row}."group", ${row}.membershipStartMonth, coalesce(${row}.membershipEndMonth, '9999-12'), ${row === 'NEW' ? 1 : -1})
+    VALUES (${row}."group", ${row}.membershipStartMonth, coalesce(${row}.membershipEndMonth, '9999-12'),
+      ${row}.absentMonths, ${row === 'NEW' ? 1 : -1})
     ON CONFLICT DO UPDATE SET memberCount = memberCount + excluded.memberCount;`;
 }
 
@@ -51,6 +54,7 @@ function buildReceivedAdjustment(row: 'OLD' | 'NEW', table: 'members' | 'memberR
     SELECT ${report}.month, ${member}."group", ${row === 'NEW' ? 1 : -1} FROM ${otherTable}
     WHERE ${report}.memberId = ${member}.id AND ${report}.month
       BETWEEN ${member}.membershipStartMonth AND coalesce(${member}.membershipEndMonth, ${report}.month)
+      AND NOT instr(${member}.absentMonths, ${report}.month)
     ON CONFLICT DO UPDATE SET reportCount = reportCount + excluded.reportCount;`;
 }
 
@@ -66,8 +70,9 @@ CREATE TABLE derivedRosterCounts (
   "group" TEXT NOT NULL,
   startMonth TEXT NOT NULL,
   endMonth TEXT NOT NULL,
+  absentMonths TEXT NOT NULL,
   memberCount INTEGER NOT NULL,
-  PRIMARY KEY ("group", startMonth, endMonth)
+  PRIMARY KEY ("group", startMonth, endMonth, absentMonths)
 ) STRICT, WITHOUT ROWID;
 
 CREATE TABLE derivedReceivedCounts (
