@@ -34,34 +34,41 @@ type EntryTuple = [
 ];
 
 /** `searchTerms` and `retainedIds` are JSON arrays, so that one statement serves every filter. */
-const selectEntriesJson = prepareQuery<
-  Page & Pick<CollectionFilter, 'month' | 'status'> & { searchTerms: string; retainedIds: string }
->()((builder, bind) => {
-  const entries = builder
-    .selectFrom('members')
-    .leftJoin('memberReports', (join) => join.on('month', '=', bind('month')).onRef('memberId', '=', 'id'))
-    .select(
-      sql`json_array(id, displayName, members."group", coalesce(memberReports.role, members.role),
+const prepareEntriesQuery = (isFiltered: boolean) =>
+  prepareQuery<
+    Page & Pick<CollectionFilter, 'month' | 'status'> & { searchTerms: string; retainedIds: string }
+  >()((builder, bind) => {
+    const entries = builder
+      .selectFrom('members')
+      .leftJoin('memberReports', (join) => join.on('month', '=', bind('month')).onRef('memberId', '=', 'id'))
+      .select(
+        sql`json_array(id, displayName, members."group", coalesce(memberReports.role, members.role),
         participated, studies, hours, creditHours, countedMonth)`.as('entry'),
-    )
-    .where(buildRosterCondition(bind('month')))
-    .where(
-      sql<boolean>`(${bind('status')} IN ('all', iif(memberId IS NULL, 'missing', 'received'))
+      )
+      .where(buildRosterCondition(bind('month')))
+      .$if(isFiltered, (query) =>
+        query
+          .where(
+            sql<boolean>`(${bind('status')} IN ('all', iif(memberId IS NULL, 'missing', 'received'))
         OR members.id IN (SELECT value FROM json_each(${bind('retainedIds')})))`,
-    )
-    .where(
-      sql<boolean>`(${bind('searchTerms')} = '[]'
+          )
+          .where(
+            sql<boolean>`(${bind('searchTerms')} = '[]'
         OR NOT EXISTS (SELECT 1 FROM json_each(${bind('searchTerms')}) WHERE NOT instr(searchText, value)))`,
-    )
-    .orderBy('sortKey')
-    .orderBy('id')
-    // SQLite recompiles a statement on every execution if its LIMIT is a bare parameter.
-    .limit(sql<number>`${bind('limit')} + 0`)
-    .offset(bind('offset'));
-  return builder
-    .selectFrom(entries.as('entries'))
-    .select(sql<string>`'[' || coalesce(group_concat(entry), '') || ']'`.as('json'));
-});
+          ),
+      )
+      .orderBy('sortKey')
+      .orderBy('id')
+      // SQLite recompiles a statement on every execution if its LIMIT is a bare parameter.
+      .limit(sql<number>`${bind('limit')} + 0`)
+      .offset(bind('offset'));
+    return builder
+      .selectFrom(entries.as('entries'))
+      .select(sql<string>`'[' || coalesce(group_concat(entry), '') || ']'`.as('json'));
+  });
+
+const selectAllEntriesJson = prepareEntriesQuery(false);
+const selectFilteredEntriesJson = prepareEntriesQuery(true);
 
 /** Returns the roster of `month` by group and name, each member with their report. */
 export async function selectCollectionEntries(
@@ -69,6 +76,8 @@ export async function selectCollectionEntries(
   { month, status, searchQuery = '', retainedMemberIds = [] }: CollectionFilter,
   { offset, limit }: Page,
 ): Promise<CollectionEntry[]> {
+  const selectEntriesJson =
+    status === 'all' && searchQuery === '' ? selectAllEntriesJson : selectFilteredEntriesJson;
   const [{ json }] = await selectEntriesJson(database, {
     offset,
     limit,
@@ -107,17 +116,22 @@ const selectProgressJson = prepareQuery<{ month: Month }>()((builder, bind) => {
       join.on('month', '=', bind('month')).onRef('received.group', '=', 'roster.group'),
     )
     .select(
-      sql<string>`json_group_array(json_array(roster."group", memberCount, coalesce(reportCount, 0)))`.as(
+      sql<string>`'[' || json_group_array(json_array(roster."group", memberCount, coalesce(reportCount, 0)))
+        || ',' || (SELECT json_group_array(month) FROM closedMonths WHERE month >= ${bind('month')}) || ']'`.as(
         'json',
       ),
     );
 });
 
-export async function selectGroupProgress(
+/** `closedMonths` are those from `month` on. */
+export async function selectCollectionProgress(
   database: Database,
   month: Month,
-): Promise<(CollectionCounts & { group: string })[]> {
+): Promise<{ groups: (CollectionCounts & { group: string })[]; closedMonths: Set<Month> }> {
   const [{ json }] = await selectProgressJson(database, { month });
-  const tuples: [string, number, number][] = JSON.parse(json);
-  return tuples.map(([group, memberCount, receivedCount]) => ({ group, memberCount, receivedCount }));
+  const [tuples, closedMonths]: [[string, number, number][], Month[]] = JSON.parse(json);
+  return {
+    groups: tuples.map(([group, memberCount, receivedCount]) => ({ group, memberCount, receivedCount })),
+    closedMonths: new Set(closedMonths),
+  };
 }

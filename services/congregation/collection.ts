@@ -1,9 +1,4 @@
-import {
-  type CollectionFilter,
-  selectClosedMonths,
-  selectCollectionEntries,
-  selectGroupProgress,
-} from '@/db/congregation';
+import { type CollectionFilter, selectCollectionEntries, selectCollectionProgress } from '@/db/congregation';
 import type { Page } from '@/db/queries';
 import {
   buildMissingListText,
@@ -28,10 +23,10 @@ export async function getCollectionProgress(
   { database }: ServiceContext,
   month: Month,
 ): Promise<CollectionProgress> {
-  const groups = await selectGroupProgress(database, month);
+  const { groups, closedMonths } = await selectCollectionProgress(database, month);
   return {
     month,
-    nextOpenMonth: findNextOpenMonth(month, await selectClosedMonths(database, month)),
+    nextOpenMonth: findNextOpenMonth(month, closedMonths),
     memberCount: groups.reduce((count, group) => count + group.memberCount, 0),
     receivedCount: groups.reduce((count, group) => count + group.receivedCount, 0),
     groups,

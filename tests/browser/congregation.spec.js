@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import readExcelFile from 'read-excel-file/node';
 
 import { expect, test } from './support/fixtures';
+import { previewMessages } from './support/imports';
+import { getNotification, pollScheduledTimes } from './support/reminders';
 
 const FIRST_NAMES = 'Ana Bruno Clara Daniel Elena Felix Greta Hugo Inês Jonas Keiko Lucas'.split(' ');
 const LAST_NAMES = 'Reis Chen Novak Berg Costa Haddad Larsen Mensah Okafor Tanaka'.split(' ');
@@ -31,7 +33,7 @@ async function importRoster(app, page, members) {
   await app.expectValues({ 'Reports received': `0 of ${members.length}` });
 }
 
-test('a keeper imports 120 members, collects and closes a month, takes a late report and exports', async ({
+test('a keeper imports 120 members, collects and closes two months, takes a late report and exports', async ({
   app,
   page,
 }) => {
@@ -51,8 +53,7 @@ test('a keeper imports 120 members, collects and closes a month, takes a late re
     ({ name, isPioneer }) => `${name} December: shared${isPioneer ? ', 1 study, 50 hrs' : ''}`,
   );
   await app.tap('Paste reports');
-  await app.fillFields({ Messages: messages.join('\n') });
-  await app.tap('Preview');
+  await previewMessages(app, messages);
   await app.tap('Record 115 reports');
   await expect(app.getControl('Missing 1', 'radio')).toBeVisible();
   await app.tap('Share the missing list: Group 1');
@@ -97,6 +98,44 @@ test('a keeper imports 120 members, collects and closes a month, takes a late re
   await app.tap(/^Export record cards/);
   const cards = await app.downloadFile('Export as PDF');
   expect(readFileSync(cards.filePath, 'utf8').match(/<section/g)).toHaveLength(120);
+  await app.tap('Back');
+
+  await app.callDevControl('setClock', '2027-02-06T09:00');
+  await getNotification(app).filter({ hasText: 'Collect the missing reports' }).click();
+  await expect(app.getControl('Missing 120', 'radio')).toBeChecked();
+  await app.tap('Paste reports');
+  await previewMessages(app, [
+    ...ROSTER.map(
+      ({ name, isPioneer }) =>
+        `[02/02/2027, 09:14] ${name}: ${isPioneer ? 'Jan 45 hours, 1 study' : 'I shared'}`,
+    ),
+    '[02/02/2027, 18:30] Ana Reis: Sorry, 54 hours',
+  ]);
+  await app.expectValues({ Ready: 10, 'To answer': 110 });
+  await app.tap('Use January 2027 for all');
+  await app.tap('Record 120 reports');
+  await expect(app.getText('Every report is in')).toBeVisible();
+  await app.tap('Summary');
+  await app.tap('Close month');
+  await pollScheduledTimes(app, 'summary:2027-01').toEqual([]);
+
+  await app.tap(/Elena Reis.*December report/);
+  await app.tap('Erase member');
+  await app.tap('Delete');
+  await app.tap('Reopen');
+  await expect(app.getText('Reports: from 121 to 119')).toBeVisible();
+  await app.tap('Cancel');
+  await app.expectValues({ 'Active publishers': 120, Total: 'Reports 121, Studies 10, Hours 459' });
+
+  await app.tap('Previous month');
+  await app.tap(/^Missing at closing/);
+  await app.tap('All 119', 'radio');
+  await app.fillFields({ 'Hours: Ana Reis': 55 });
+  await app.tap('Back');
+  await app.tap('Update the totals');
+  await expect(app.getText('Active publishers: from 119 to 118')).toBeVisible();
+  await app.tap('Update anyway');
+  await app.expectValues({ 'Active publishers': 118, Total: 'Reports 118, Studies 11, Hours 535' });
 });
 
 test('rows stay in place, refuse invalid figures, and keep typed figures when recycled', async ({
@@ -133,7 +172,7 @@ test('rows stay in place, refuse invalid figures, and keep typed figures when re
   await expect(app.getField('Hours: Ana Reis')).toHaveValue('80');
 });
 
-test('a member joins with earlier months, leaves and is erased', async ({ app }) => {
+test('a member joins with earlier months, leaves, returns and is erased', async ({ app }) => {
   await app.onboard({ mode: 'Advanced' });
   await app.tap('Congregation', 'tab');
   await app.tap('Add a member');
@@ -153,6 +192,17 @@ test('a member joins with earlier months, leaves and is erased', async ({ app })
     November: 'Shared Yes, Studies 0, Hours 30, 40 h credit · On this card only',
   });
 
+  await app.tap(/^Mark as left/);
+  await app.tap('Archive member');
+  await expect(app.getControl(/^Return to the roster/)).toBeVisible();
+  await app.callDevControl('setClock', '2027-03-05T10:00');
+  await app.tap(/^Return to the roster/);
+  await app.tap('Return member');
+  await app.expectValues({
+    'Hours for the year': '55 of 450 h',
+    January: 'Not on the roster',
+    February: 'Shared Missing',
+  });
   await app.tap(/^Mark as left/);
   await app.tap('Archive member');
   await app.tap('Back');
