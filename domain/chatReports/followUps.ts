@@ -4,6 +4,7 @@ import type { Subject } from './mentions';
 import type { ChatMessage } from './messages';
 import type { ChatMember } from './models';
 import { hasReportData, mergeStatements, type Statement } from './statements';
+import { isUnknownWord, listWords } from './tokens';
 
 /** Includes the asterisk of "*54 hours" and "54*", but not the pair that WhatsApp uses for bold text. */
 const CORRECTION_MARKER =
@@ -11,6 +12,9 @@ const CORRECTION_MARKER =
 const WITHDRAWAL_MARKER = /\b(ignore|disregard|scrap|wrong|mistake)\b/i;
 /** "And for this month" or "the one before" is about a month that the text does not name. */
 const OTHER_MONTH_MARKER = /\b(month|before|previous)\b/i;
+/** "Sorry, 1 hour late" corrects no report. */
+const OTHER_TOPIC_MARKER = /\b(late|early|ago|away|today|tonight|tomorrow|yesterday)\b/i;
+const MAX_TITLE_WORD_COUNT = 2;
 
 /** The part of a message that is about one person and month. */
 export interface AttributedStatement {
@@ -26,6 +30,15 @@ export interface AttributedStatement {
 /** Two statements without a subject are both about the sender, even one who is not identified. */
 function isSamePerson(left: AttributedStatement, right: AttributedStatement): boolean {
   return left.member ? left.member === right.member : !left.subject && !right.subject;
+}
+
+/** Whether the message only names a month, as in "September report", so that the figures follow in the next one. */
+function isTitle({ statement, subject, text }: AttributedStatement): boolean {
+  return (
+    !subject &&
+    statement.months.length === 1 &&
+    (/\breport\b/i.test(text) || listWords(text).length <= MAX_TITLE_WORD_COUNT)
+  );
 }
 
 /** Replaces what `correction` states again, and keeps the rest of `statement`. */
@@ -52,9 +65,12 @@ function mergeFollowUp(earlier: AttributedStatement, later: AttributedStatement)
   }
   const isFollowUp = month ? isSameMonth && isCorrection : isSameDay && !OTHER_MONTH_MARKER.test(text);
   if (!isFollowUp) return null;
-  return isCorrection
+  const merged = isCorrection
     ? applyCorrection(earlier.statement, statement)
     : mergeStatements([earlier.statement, statement]);
+  const canBeOtherTopic =
+    OTHER_TOPIC_MARKER.test(text) || (!later.subject && listWords(text).some(isUnknownWord));
+  return { ...merged, isUncertain: merged.isUncertain || canBeOtherTopic };
 }
 
 /**
@@ -84,6 +100,7 @@ export function applyFollowUps(statementsByMessage: AttributedStatement[][]): At
     }
     const reports = statements.filter(({ statement }) => hasReportData(statement));
     if (reports.length > 0) latestReportsBySender.set(sender, reports);
+    else if (isTitle(later)) latestReportsBySender.set(sender, [later]);
     return statements;
   });
 }

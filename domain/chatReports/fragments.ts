@@ -76,7 +76,12 @@ function splitLine(line: string, { memberIndex, currentMonth }: ParseContext): L
     return [{ subject: null, isFirstPerson: false, statement: { ...statement, months: [], isUncertain } }];
   }
   const mentions = findMentions(tokens, memberIndex);
-  if (mentions.length === 0) return splitByMonth(words, null, currentMonth);
+  // In the title "Brooks family, September", the surname is nobody's name.
+  const isFamilyTitle =
+    mentions.length === 1 &&
+    words[mentions[0].endIndex] === 'family' &&
+    !hasReportData(readStatement(words, currentMonth));
+  if (mentions.length === 0 || isFamilyTitle) return splitByMonth(words, null, currentMonth);
 
   const openingWords = words.slice(0, mentions[0].startIndex);
   const opening = createPart(openingWords, null, currentMonth);

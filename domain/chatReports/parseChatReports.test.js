@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
+import fifthBatch from '@/tests/fixtures/chatReports/fifthBatch.json';
 import firstBatch from '@/tests/fixtures/chatReports/firstBatch.json';
 import fourthBatch from '@/tests/fixtures/chatReports/fourthBatch.json';
-import fourthBatchMembers from '@/tests/fixtures/chatReports/fourthBatchMembers.json';
+import otherMembers from '@/tests/fixtures/chatReports/otherMembers.json';
 import secondBatch from '@/tests/fixtures/chatReports/secondBatch.json';
 import thirdBatch from '@/tests/fixtures/chatReports/thirdBatch.json';
 import { parseFixtureText, scoreMessage } from '@/tests/support/chatScoring';
@@ -31,11 +32,14 @@ describe.each(Object.entries({ firstBatch, secondBatch, thirdBatch }))('%s', (_,
   });
 });
 
-test('fourthBatch gives no wrong member or figure, and at least nine in ten need no correction', () => {
-  const scores = fourthBatch.map((message) => scoreMessage(message, fourthBatchMembers));
-  expect(scores).not.toContain('wrong');
-  expect(scores.filter((score) => score === 'exact').length / scores.length).toBeGreaterThanOrEqual(0.9);
-});
+test.each(Object.entries({ fourthBatch, fifthBatch }))(
+  '%s has no wrong result, and nine in ten are exact',
+  (_, messages) => {
+    const scores = messages.map((message) => scoreMessage(message, otherMembers));
+    expect(scores).not.toContain('wrong');
+    expect(scores.filter((score) => score === 'exact').length / scores.length).toBeGreaterThanOrEqual(0.9);
+  },
+);
 
 const FROM_PETER = '[02/10/2026, 09:00:00] Peter Okafor: ';
 
@@ -80,6 +84,9 @@ test.each([
   [`${FROM_PETER}My wife and I shared in Sept`, ['peter 2026-09 0 -', '? 2026-09 0 -']],
   ['Sept 10 hours, with my love, Tom', ['? 2026-09 0 10']],
   // Follow-up messages
+  [`${FROM_PETER}Sept 45 hrs\n${FROM_PETER}Sorry, 1 hour late`, ['peter 2026-09 ?']],
+  [`${FROM_PETER}I was away in August\n${FROM_PETER}Shared`, ['peter ? 0 -']],
+  [`${FROM_PETER}Thanks 👍`, []],
   [`${FROM_PETER}Sept 45 hrs, 1 study\n${FROM_PETER}Sorry, 54 hours`, ['peter 2026-09 1 54']],
   [`${FROM_PETER}Sept 45 hrs\n${FROM_PETER}54 hours`, ['peter 2026-09 ?']],
   [`${FROM_PETER}Sept 45 hrs\n${FROM_PETER}*54`, ['peter 2026-09 ?']],

@@ -1,6 +1,6 @@
 import { normalizeText } from '@/utils/text';
 
-import { ABBREVIATIONS, KNOWN_WORDS } from './vocabulary';
+import { ABBREVIATIONS, KNOWN_WORDS, MONTH_NUMBERS } from './vocabulary';
 
 export interface Token {
   /** Normalized. A bracket or a free-standing dash becomes "-". */
@@ -20,12 +20,17 @@ function normalizeToken(source: string): string {
 
 export function tokenize(line: string): Token[] {
   const sources = line
+    .replace(/(\d) ?(½|and a half\b)/gi, '$1.5')
     .normalize('NFKC')
     .replace(/\b(b[./]s|r[./]v)\b\.?/gi, (initials) => initials[0] + initials[2])
     .replace(/\bno\.? of\b/gi, 'number of')
     .replace(/\?(?= *(\d|(y|yes|n|no|none)\b))/gi, ':')
     .replace(/['’](\d\d)\b/g, ' 20$1')
     .replace(/\bstud(?:ying|ied) with (\w+) (?:people|persons?)\b/gi, '$1 studies')
+    // A thumb is an answer only after a month. Elsewhere it is a greeting.
+    .replace(/\b([a-z]{3,9})[\d :-]{0,8}👍/gi, (match, word) =>
+      MONTH_NUMBERS.has(word.toLowerCase()) ? `${match} yes` : match,
+    )
     .replace(/&/g, ' and ')
     .match(TOKEN_PATTERN);
   return (sources ?? [])

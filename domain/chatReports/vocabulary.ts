@@ -103,7 +103,7 @@ const COMMON_WORDS = createWordSet(`
   there they this though too total totals unbaptised unbaptized unfortunately unwell update very warm well when wishes
   work worked writing year your youre brothers sisters friends please pls sir x xx xxx
   actually already altogether anyway attached below busy completed ended finally finished forgot gosh however made mate
-  meant oops ps reached right sadly same spent submitting today typo whoops
+  down make mark meant oops ps put reached right sadly same say spent submitting today typo whoops
 `);
 
 const WORD_COLLECTIONS = [
