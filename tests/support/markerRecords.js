@@ -95,7 +95,8 @@ async function saveBibleRecords(context) {
 
 async function saveGoalRecords(context) {
   const goal = { period: 'month', startMonth: '2026-12', target: 10 };
-  await saveGoal(context, { ...goal, metric: 'hours', firstPeriodTarget: 1 });
+  const goalId = await saveGoal(context, { ...goal, metric: 'hours', target: 1 });
+  await saveGoal(context, { ...goal, metric: 'hours' }, goalId);
   await saveGoal(context, { ...goal, metric: 'return_visits', isRepeating: false });
   await saveWeeklyPlan(context, { plannedMinutes: [0, 0, 0, 0, 0, 150, 0] });
   await addAwayPeriod(context, { startDate: '2027-02-01', endDate: '2027-02-07' });
