@@ -19,7 +19,6 @@ export function buildDayQueries(builder: Database, bind: (name: keyof DayRange) 
     studyVisits: builder
       .selectFrom('visits')
       .select(['date', 'returnVisitId'])
-      .distinct()
       .where('date', '>=', bind('startDate'))
       .where('date', '<=', bind('endDate'))
       .where('isStudy', '=', 1)

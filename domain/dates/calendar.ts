@@ -36,15 +36,20 @@ export function toMonthIndex(month: Month): number {
   return Number(month.slice(0, 4)) * 12 + getMonthNumber(month) - 1;
 }
 
-export function addMonths(month: Month, monthCount: number): Month {
-  const index = toMonthIndex(month) + monthCount;
+function fromMonthIndex(index: number): Month {
   return `${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, '0')}`;
+}
+
+export function addMonths(month: Month, monthCount: number): Month {
+  return fromMonthIndex(toMonthIndex(month) + monthCount);
 }
 
 /** Includes both ends. Empty when `endMonth` precedes `startMonth`. */
 export function listMonths(startMonth: Month, endMonth: Month): Month[] {
-  const length = toMonthIndex(endMonth) - toMonthIndex(startMonth) + 1;
-  return Array.from({ length }, (_, index) => addMonths(startMonth, index));
+  const endIndex = toMonthIndex(endMonth);
+  const months: Month[] = [];
+  for (let index = toMonthIndex(startMonth); index <= endIndex; index++) months.push(fromMonthIndex(index));
+  return months;
 }
 
 export function countDaysInMonth(month: Month): number {

@@ -41,7 +41,7 @@ function createEmptyDay(date: Day): DayTotals {
   };
 }
 
-/** Returns every day of `month`, ignoring other months. `studyVisits` has one item per person and day, in order of date. */
+/** Returns every day of `month`, ignoring other months. `studyVisits` is in order of date. */
 export function buildDayTotals(
   month: Month,
   dayCounts: DayCounts[],
@@ -53,12 +53,12 @@ export function buildDayTotals(
   const isInMonth = ({ date }: { date: Day }) => date.startsWith(month);
   for (const counts of dayCounts.filter(isInMonth))
     Object.assign(days[getDayOfMonth(counts.date) - 1], counts, { hasActivity: true });
-  const countedIds = new Set<string>();
+  const lastDatesById = new Map<string, Day>();
   for (const { date, returnVisitId } of studyVisits.filter(isInMonth)) {
     const day = days[getDayOfMonth(date) - 1];
-    day.studies += 1;
-    if (!countedIds.has(returnVisitId)) day.firstVisitStudies += 1;
-    countedIds.add(returnVisitId);
+    if (lastDatesById.get(returnVisitId) !== date) day.studies += 1;
+    if (!lastDatesById.has(returnVisitId)) day.firstVisitStudies += 1;
+    lastDatesById.set(returnVisitId, date);
   }
   return days;
 }
