@@ -89,5 +89,5 @@ export function FigureTable({ header, rows, totalRow }: FigureTableProps) {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: 9 },
   header: { justifyContent: 'flex-end' },
-  cell: { width: '19%' },
+  cell: { width: '21%' },
 });

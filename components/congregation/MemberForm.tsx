@@ -5,20 +5,8 @@ import { ChoiceField, FormScreen, MonthField, TextField, useEditorForm } from '@
 import { ROLE_OPTIONS } from '@/components/reports/roleOptions';
 import { Banner, Choices, useShowToast } from '@/components/ui';
 import { t } from '@/constants/text';
-import {
-  describeMember,
-  isArchived,
-  type Member,
-  type MemberInput,
-  memberSchema,
-} from '@/domain/congregation';
-import {
-  useAddMembers,
-  useGroups,
-  useMembers,
-  useReportingMonth,
-  useUpdateMember,
-} from '@/hooks/congregation';
+import { describeMember, type MemberInput, memberSchema } from '@/domain/congregation';
+import { useAddMembers, useGroups, useMembers, useUpdateMember } from '@/hooks/congregation';
 import { normalizeText } from '@/utils/text';
 
 const MAX_GROUP_SUGGESTIONS = 12;
@@ -60,31 +48,30 @@ function GroupSuggestions({ control }: { control: Control<MemberInput> }) {
   );
 }
 
-export function MemberForm({ member }: { member?: Member }) {
+export function MemberForm({ memberId, defaultValues }: { memberId?: string; defaultValues: MemberInput }) {
   const addMembers = useAddMembers();
   const updateMember = useUpdateMember();
   const showToast = useShowToast();
-  const membershipStartMonth = useReportingMonth();
   const editor = useEditorForm({
     schema: memberSchema,
-    defaultValues: member ?? { displayName: '', group: '', role: 'publisher', membershipStartMonth },
+    defaultValues,
     async save(input) {
-      await (member ? updateMember(member.id, input) : addMembers([input]));
+      await (memberId ? updateMember(memberId, input) : addMembers([input]));
       showToast({ message: t('congregation.editor.saved') });
     },
   });
   const { control } = editor;
   return (
-    <FormScreen title={t(`congregation.editor.${member ? 'editTitle' : 'newTitle'}`)} editor={editor}>
+    <FormScreen title={t(`congregation.editor.${memberId ? 'editTitle' : 'newTitle'}`)} editor={editor}>
       <TextField
         control={control}
         name="displayName"
         label={t('congregation.fields.displayName')}
         autoCapitalize="words"
         autoCorrect={false}
-        autoFocus={!member}
+        autoFocus={!memberId}
       />
-      <NamesakeNotice control={control} memberId={member?.id} />
+      <NamesakeNotice control={control} memberId={memberId} />
       <TextField
         control={control}
         name="group"
@@ -97,7 +84,7 @@ export function MemberForm({ member }: { member?: Member }) {
         control={control}
         name="role"
         label={t('congregation.fields.role')}
-        hint={member && t('congregation.editor.roleHint')}
+        hint={memberId && t('congregation.editor.roleHint')}
         layout="chips"
         options={ROLE_OPTIONS}
       />
@@ -107,7 +94,7 @@ export function MemberForm({ member }: { member?: Member }) {
         label={t('congregation.fields.membershipStartMonth')}
         hint={t('congregation.editor.startHint')}
       />
-      {member && isArchived(member) && (
+      {Boolean(defaultValues.membershipEndMonth) && (
         <MonthField
           control={control}
           name="membershipEndMonth"

@@ -21,7 +21,7 @@ import {
 } from '@/components/ui';
 import { t } from '@/constants/text';
 import type { Member } from '@/domain/congregation';
-import { formatNumber, getReportingMonth } from '@/domain/dates';
+import { formatNumber, type Month } from '@/domain/dates';
 import {
   listMembersToAdd,
   listUnansweredItems,
@@ -32,7 +32,8 @@ import {
   type RosterPlanItem,
   type RosterValidationError,
 } from '@/domain/roster';
-import { usePlatform, useToday } from '@/hooks/core';
+import { useCollectionProgress, useReportingMonth } from '@/hooks/congregation';
+import { usePlatform } from '@/hooks/core';
 import { useImportRoster } from '@/hooks/roster';
 
 import { AnswerChoices, RosterErrorRow, RosterMemberRow } from './RosterRows';
@@ -62,7 +63,10 @@ export function RosterPreview({
   const showToast = useShowToast();
   const confirmDiscard = useConfirmDiscard();
   const importRoster = useImportRoster();
-  const [membershipStartMonth, setMembershipStartMonth] = useState(getReportingMonth(useToday()));
+  const reportingMonth = useReportingMonth();
+  const firstOpenMonth = useCollectionProgress(reportingMonth).data?.nextOpenMonth;
+  const [selectedMonth, setSelectedMonth] = useState<Month>();
+  const membershipStartMonth = selectedMonth ?? firstOpenMonth ?? reportingMonth;
   const [answers, setAnswers] = useState<RosterAnswers>({});
   const [isSaving, setIsSaving] = useState(false);
   // Planned once, so that the rows do not turn into existing members while the screen closes.
@@ -156,7 +160,7 @@ export function RosterPreview({
       )}
       {errors.length === 0 && newCount + questions.length > 0 && (
         <Field label={t('roster.startMonth')}>
-          <MonthPicker value={membershipStartMonth} onChange={setMembershipStartMonth} />
+          <MonthPicker value={membershipStartMonth} onChange={setSelectedMonth} />
         </Field>
       )}
     </>

@@ -3,8 +3,7 @@ import { generalSettings } from '@/db/settings';
 import type { LocalDateTime } from '@/domain/dates';
 import { planReminders, type Reminder, type ReminderSettings } from '@/domain/reminders';
 import { commitChange, type DataTopic, type ServiceContext } from '@/services/context';
-
-import { getDeviceTimeZone } from './timeZone';
+import { getDeviceTimeZone } from '@/utils/timeZone';
 
 /** The topics on which the plan depends. */
 export const REMINDER_TOPICS: readonly DataTopic[] = [

@@ -2,9 +2,9 @@ import { getDayOf } from '@/domain/dates';
 import { formatReminder, type Reminder } from '@/domain/reminders';
 import type { NotificationPermission, ScheduledNotification } from '@/platform/notifications';
 import type { ServiceContext } from '@/services/context';
+import { getDeviceTimeZone, type TimeZone } from '@/utils/timeZone';
 
 import { getReminderPlan, getReminderSettings } from './plan';
-import { getDeviceTimeZone, type TimeZone } from './timeZone';
 
 /** Without the exact-alarm permission, Android delivers a notification up to an hour after its time. */
 const MAX_DELIVERY_DELAY_MS = 3_600_000;

@@ -1,10 +1,10 @@
 import { hasNewAppointment } from '@/domain/reminders';
 import type { ServiceContext } from '@/services/context';
+import { getDeviceTimeZone } from '@/utils/timeZone';
 
 import { offerNotificationPermission } from './permission';
 import { REMINDER_TOPICS } from './plan';
 import { isDatabaseOpen, reconcileReminders, type Reconciliation } from './reconcileReminders';
-import { getDeviceTimeZone } from './timeZone';
 
 /** React Native has no event for a change of time zone. */
 const TIME_ZONE_POLL_INTERVAL_MS = 60_000;

@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import readExcelFile from 'read-excel-file/node';
 
 import { expect, test } from './support/fixtures';
-import { previewMessages } from './support/imports';
-import { getNotification, pollScheduledTimes } from './support/reminders';
+import { importRosterRows, previewMessages } from './support/imports';
+import { addMember, getNotification, pollScheduledTimes } from './support/reminders';
 
 const FIRST_NAMES = 'Ana Bruno Clara Daniel Elena Felix Greta Hugo Inês Jonas Keiko Lucas'.split(' ');
 const LAST_NAMES = 'Reis Chen Novak Berg Costa Haddad Larsen Mensah Okafor Tanaka'.split(' ');
@@ -136,6 +136,13 @@ test('a keeper imports 120 members, collects and closes two months, takes a late
   await expect(app.getText('Active publishers: from 119 to 118')).toBeVisible();
   await app.tap('Update anyway');
   await app.expectValues({ 'Active publishers': 118, Total: 'Reports 118, Studies 11, Hours 535' });
+
+  // January is closed, so these three start in February.
+  await app.tap('Back');
+  await app.tap('Back');
+  await addMember(app, 'Zoe Park');
+  await importRosterRows(app, ['Ida Voss,Group 1', 'Ezra Voss,Group 1']);
+  await app.expectValues({ Members: 122, 'Reports received': '119 of 119' });
 });
 
 test('rows stay in place, refuse invalid figures, and keep typed figures when recycled', async ({
