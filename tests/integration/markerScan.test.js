@@ -26,9 +26,11 @@ const STRUCTURED_VALUE_PATTERN = /^([\da-f-]{36}|\d[\d:.TZ-]{4,})$/;
 /** Text columns that hold nothing that a user types, although neither their values nor a CHECK show it. */
 const EXEMPT_COLUMNS = [
   'badges.code',
+  'derivedRosterCounts.absentMonths',
   'deviceImageFiles.keyHex',
   'deviceSettings.key',
   'deviceSettings.value',
+  'members.absentMonths',
   'settings.key',
 ];
 
