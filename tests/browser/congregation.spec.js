@@ -161,7 +161,10 @@ test('rows stay in place, refuse invalid figures, and keep typed figures when re
   await app.tap('Undo');
   await expect(app.getControl('Bruno Reis, Missing')).toBeVisible();
 
-  await app.getField('Hours: Ana Reis').pressSequentially('80');
+  // react-native-web selects the text in a timer after focus, and that would select any digit typed before it.
+  await app.getField('Hours: Ana Reis').focus();
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+  await page.keyboard.type('80');
   await expect(app.getControl('Received 1', 'radio')).toBeVisible();
   await page.keyboard.type('0');
   await expect(app.getText('Enter a whole number from 0 to 744.')).toBeVisible();
