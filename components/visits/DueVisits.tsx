@@ -5,7 +5,7 @@ import { ListCard, ListRow, QueryView, SectionTitle } from '@/components/ui';
 import { t } from '@/constants/text';
 import type { ReturnVisit } from '@/domain/visits';
 import { useToday } from '@/hooks/core';
-import { useReturnVisits } from '@/hooks/visits';
+import { useDueReturnVisits } from '@/hooks/visits';
 
 import { QuickVisitSheet } from './QuickVisitSheet';
 import { ReturnVisitRow } from './ReturnVisitRow';
@@ -16,7 +16,8 @@ const MAX_ROW_COUNT = 5;
 export function DueVisits() {
   const navigation = useNavigation();
   const today = useToday();
-  const peopleQuery = useReturnVisits({ dueDate: today });
+  // The extra row tells whether more are due.
+  const peopleQuery = useDueReturnVisits(today, MAX_ROW_COUNT + 1);
   const [selectedPerson, setSelectedPerson] = useState<ReturnVisit | null>(null);
   const openList = () => navigation.navigate('ReturnVisits');
   return (

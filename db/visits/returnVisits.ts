@@ -63,28 +63,43 @@ export async function selectReturnVisit(
 
 export interface ReturnVisitFilter {
   searchQuery?: string;
-  /** Keeps only next visits on or before this day, latest day first. */
-  dueDate?: Day;
 }
 
 /** Orders by next visit, then by name. People without a date come last. */
 export async function selectReturnVisits(
   database: Database,
-  { searchQuery = '', dueDate }: ReturnVisitFilter,
+  { searchQuery = '' }: ReturnVisitFilter,
   { offset, limit }: Page,
 ): Promise<ReturnVisitSummary[]> {
   let query = buildSummaryQuery(database);
   for (const term of getSearchTerms(searchQuery))
     query = query.where(sql<boolean>`instr(searchText, ${term})`);
-  if (dueDate)
-    query = query
-      .where('nextVisitAt', '<', addDays(dueDate, 1))
-      .orderBy(sql`substr(nextVisitAt, 1, 10)`, 'desc');
   const rows = await query
     .orderBy('nextVisitAt', (order) => order.asc().nullsLast())
     .orderBy('searchText')
     .limit(limit)
     .offset(offset)
+    .execute();
+  return rows.map(toSummary);
+}
+
+/** Returns the people whose next visit is on or before `dueDate`, latest day first. */
+export async function selectDueReturnVisits(
+  database: Database,
+  dueDate: Day,
+  limit: number,
+): Promise<ReturnVisitSummary[]> {
+  const order = sql`substr(nextVisitAt, 1, 10) DESC, nextVisitAt, searchText`;
+  // The subquery sorts on the covering index, so only `limit` people and their visits are read.
+  const rowIds = database
+    .selectFrom('returnVisits')
+    .select(sql<number>`rowid`.as('rowId'))
+    .where('nextVisitAt', '<', addDays(dueDate, 1))
+    .orderBy(order)
+    .limit(limit);
+  const rows = await buildSummaryQuery(database)
+    .where(sql<number>`rowid`, 'in', rowIds)
+    .orderBy(order)
     .execute();
   return rows.map(toSummary);
 }

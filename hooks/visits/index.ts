@@ -7,6 +7,7 @@ import {
   getReturnVisit,
   getVisit,
   listDayVisits,
+  listDueReturnVisits,
   listReturnVisits,
   listVisitHistory,
   saveReturnVisit,
@@ -21,6 +22,14 @@ export function useReturnVisits(filter: ReturnVisitFilter) {
     queryKey: ['returnVisits', filter],
     topics,
     read: (context, page) => listReturnVisits(context, filter, page),
+  });
+}
+
+export function useDueReturnVisits(dueDate: Day, limit: number) {
+  return useServiceQuery({
+    queryKey: ['dueReturnVisits', dueDate, limit],
+    topics,
+    read: (context) => listDueReturnVisits(context, dueDate, limit),
   });
 }
 

@@ -4,11 +4,13 @@ import {
   retainSubmittedVisits,
   type ReturnVisitFilter,
   type ReturnVisitSummary,
+  selectDueReturnVisits,
   selectReturnVisit,
   selectReturnVisits,
   updateUnsubmittedStudyFlags,
   upsertReturnVisit,
 } from '@/db/visits';
+import type { Day } from '@/domain/dates';
 import { parseInput } from '@/domain/validation';
 import { type ReturnVisitInput, returnVisitSchema, toNextVisitAt } from '@/domain/visits';
 import { commitChange, getTimestamp, type ServiceContext } from '@/services/context';
@@ -56,4 +58,12 @@ export function listReturnVisits(
   page: Page,
 ): Promise<ReturnVisitSummary[]> {
   return selectReturnVisits(database, filter, page);
+}
+
+export function listDueReturnVisits(
+  { database }: ServiceContext,
+  dueDate: Day,
+  limit: number,
+): Promise<ReturnVisitSummary[]> {
+  return selectDueReturnVisits(database, dueDate, limit);
 }

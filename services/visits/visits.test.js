@@ -6,6 +6,7 @@ import {
   deleteVisit,
   eraseReturnVisits,
   getReturnVisit,
+  listDueReturnVisits,
   listReturnVisits,
   listVisitHistory,
   saveReturnVisit,
@@ -90,7 +91,19 @@ test('the list orders by next visit, and search ignores case, accents and SQL wi
   expect(await listLabels({ searchQuery: 'EMILE' })).toEqual(['Émile']);
   expect(await listLabels({ searchQuery: 'sonder ZOË' })).toEqual(['zoe']);
   expect(await listLabels({ searchQuery: '%' })).toEqual(['Yara']);
-  expect(await listLabels({ dueDate: '2027-02-01' })).toEqual(['Yara']);
+});
+
+test('listDueReturnVisits returns the latest day first, each day by time, up to the limit', async () => {
+  for (const [label, nextVisitDate, nextVisitTime] of [
+    ['Oldest', '2027-01-16', '09:00'],
+    ['Evening', '2027-02-01', '18:00'],
+    ['Overdue', '2027-01-31', '09:00'],
+    ['Morning', '2027-02-01', '09:00'],
+    ['Future', '2027-02-02', '00:00'],
+  ])
+    await saveReturnVisit(context, { label, nextVisitDate, nextVisitTime });
+  const people = await listDueReturnVisits(context, '2027-02-01', 3);
+  expect(people.map((person) => person.label)).toEqual(['Morning', 'Evening', 'Overdue']);
 });
 
 test.each([
