@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { saveEntry } from '@/services/activity';
 import { getLockController } from '@/services/lock';
 import { completeOnboarding } from '@/services/settings';
@@ -54,6 +56,20 @@ test('an uploaded archive has no plaintext, restores after download, and leaves 
   await restoreBytes(target, archive);
   expect(await dumpData(target)).toEqual(await dumpData(context));
   expect((await readStatus()).lastBackupAt).toBe(device.currentTime.toISOString());
+});
+
+test('a cancelled backup waits for its pending write, which would otherwise recreate the deleted file', async () => {
+  const abortController = new AbortController();
+  const { appendFile } = platform.files;
+  let pendingWrite;
+  platform.files.appendFile = (...args) => {
+    abortController.abort();
+    return (pendingWrite = delay(20).then(() => appendFile(...args)));
+  };
+  const backup = backUpToAccount(context, INPUT, { signal: abortController.signal });
+  await expect(backup).rejects.toMatchObject({ code: 'cancelled' });
+  await pendingWrite;
+  expect(await platform.files.listDirectory('cache/archives')).toEqual([]);
 });
 
 test('a failed upload waits for the user and retries without encrypting again', async () => {

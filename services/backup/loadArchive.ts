@@ -19,7 +19,7 @@ import {
   parseRowBatches,
   PREFERENCES_ENTRY_NAME,
 } from './archive/entries';
-import { createWriteBehind } from './archive/writeBehind';
+import { runWithWriteBehind } from './archive/writeBehind';
 import { readEntry, type ZipEntry } from './archive/zipReader';
 
 /** Matches a row that SQLite refuses, and settings that their schema refuses. */
@@ -53,9 +53,9 @@ async function loadEntries({ reader, entries }: ArchiveContent, transaction: Dat
     const imageId = parseImageId(entry.name);
     if (imageId !== null) {
       const writer = await images.createWriter(imageId);
-      const output = createWriteBehind(writer.write);
-      for await (const chunk of chunks) await output.write(chunk);
-      await output.flush();
+      await runWithWriteBehind(writer.write, async (write) => {
+        for await (const chunk of chunks) await write(chunk);
+      });
       imageSizesById.set(imageId, await writer.finalize());
     } else if (entry.name === MANIFEST_ENTRY_NAME) {
       manifest = await parseJsonEntry(manifestSchema, chunks);

@@ -7,7 +7,7 @@ import { listImages, streamImage } from '@/services/images';
 import { readPreferences } from '@/services/preferences';
 import { calculateSum } from '@/utils/calculateSum';
 
-import { createContainerWriter } from './archive/container';
+import { writeContainer } from './archive/container';
 import {
   getImageEntryName,
   getTableEntryName,
@@ -16,7 +16,8 @@ import {
   PREFERENCES_ENTRY_NAME,
   serializeRows,
 } from './archive/entries';
-import { createZipWriter, type WriteBytes } from './archive/zipWriter';
+import type { WriteBytes } from './archive/writeBehind';
+import { createZipWriter } from './archive/zipWriter';
 import { createProgressReporter, type ReportProgress, type TaskOptions } from './progress';
 import { deleteScratchFile } from './scratchFiles';
 
@@ -85,12 +86,12 @@ export async function writeArchive(
   const reportProgress = createProgressReporter(platform, 'encrypting', options);
   await reportProgress(0);
   try {
-    const container = await createContainerWriter(platform, path, MIGRATIONS.length, passphrase);
-    // Holding the only connection blocks every write, so the rows and images are one snapshot.
-    await context.database
-      .connection()
-      .execute((database) => writeZip({ ...context, database }, container.write, reportProgress));
-    await container.finalize();
+    await writeContainer(platform, path, MIGRATIONS.length, passphrase, (write) =>
+      // Holding the only connection blocks every write, so the rows and images are one snapshot.
+      context.database
+        .connection()
+        .execute((database) => writeZip({ ...context, database }, write, reportProgress)),
+    );
     await reportProgress(1);
   } catch (error) {
     await deleteScratchFile(platform, path);

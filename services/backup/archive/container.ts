@@ -16,7 +16,7 @@ import type { CipherParameters } from '@/platform/cryptography';
 import type { ByteSource, FilePath } from '@/platform/files';
 import type { ReportProgress } from '@/services/backup/progress';
 
-import { createWriteBehind } from './writeBehind';
+import { runWithWriteBehind, type WriteBytes } from './writeBehind';
 
 export const CHUNK_BYTES = 1024 * 1024;
 
@@ -33,13 +33,14 @@ export async function deriveCipherParameters(
   };
 }
 
-/** Starts an archive file under a new salt and nonce. Await each `write` before the next. */
-export async function createContainerWriter(
+/** Writes an archive file under a new salt and nonce. `writePlaintext` must await each `write`. */
+export async function writeContainer(
   platform: Platform,
   path: FilePath,
   schemaVersion: number,
   passphrase: string,
-) {
+  writePlaintext: (write: WriteBytes) => Promise<void>,
+): Promise<void> {
   const { cryptography, files } = platform;
   const header = {
     schemaVersion,
@@ -50,15 +51,17 @@ export async function createContainerWriter(
   const encryptor = cryptography.createEncryptor(await deriveCipherParameters(platform, header, passphrase));
   let archiveBytes = HEADER_BYTES + TAG_BYTES;
   await files.writeFile(path, encodeHeader(header));
-  const output = createWriteBehind((bytes) => files.appendFile(path, bytes));
-  return {
-    async write(plaintext: Uint8Array): Promise<void> {
-      archiveBytes += plaintext.length;
-      assertWithinLimit('archiveBytes', archiveBytes, 'tooLargeToBackUp');
-      await output.write(encryptor.update(plaintext));
+  await runWithWriteBehind(
+    (bytes) => files.appendFile(path, bytes),
+    async (write) => {
+      await writePlaintext(async (plaintext) => {
+        archiveBytes += plaintext.length;
+        assertWithinLimit('archiveBytes', archiveBytes, 'tooLargeToBackUp');
+        await write(encryptor.update(plaintext));
+      });
+      await write(encryptor.finalize());
     },
-    finalize: () => output.write(encryptor.finalize()).then(output.flush),
-  };
+  );
 }
 
 /** Performs the checks that need no passphrase. */

@@ -1,15 +1,22 @@
+export type WriteBytes = (bytes: Uint8Array) => Promise<void>;
+
 /**
- * Keeps one call of `writeBytes` in flight while the caller prepares the next chunk.
- * Its error rejects the next `write` or `flush`.
+ * Keeps one call of `writeOutput` in flight while `writeContent` prepares the next chunk. It settles only
+ * after that call has, so that a late write cannot recreate a file that the caller deletes after a failure.
  */
-export function createWriteBehind(writeBytes: (bytes: Uint8Array) => Promise<void>) {
+export async function runWithWriteBehind(
+  writeOutput: WriteBytes,
+  writeContent: (write: WriteBytes) => Promise<void>,
+): Promise<void> {
   let pendingWrite = Promise.resolve();
-  return {
-    async write(bytes: Uint8Array): Promise<void> {
+  try {
+    await writeContent(async (bytes) => {
       await pendingWrite;
-      pendingWrite = writeBytes(bytes);
+      pendingWrite = writeOutput(bytes);
+      // The error surfaces when `pendingWrite` is next awaited.
       pendingWrite.catch(() => {});
-    },
-    flush: () => pendingWrite,
-  };
+    });
+  } finally {
+    await pendingWrite;
+  }
 }

@@ -1,13 +1,13 @@
+import { buf as calculateCrc32 } from 'crc-32';
 import { Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 
-import { updateCrc32 } from './crc32';
-
-export type WriteBytes = (bytes: Uint8Array) => Promise<void>;
+import type { WriteBytes } from './writeBehind';
 
 interface StreamedEntry extends ZipInputFile {
   push(chunk: Uint8Array, isFinal: boolean): void;
 }
 
+/** Replaces fflate's `ZipPassThrough`, whose bytewise CRC-32 takes longer than encrypting and writing an image. */
 function createStoredEntry(filename: string): StreamedEntry {
   return {
     filename,
@@ -16,7 +16,7 @@ function createStoredEntry(filename: string): StreamedEntry {
     crc: 0,
     push(chunk, isFinal) {
       this.size += chunk.length;
-      this.crc = updateCrc32(this.crc, chunk);
+      this.crc = calculateCrc32(chunk, this.crc);
       this.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, isFinal);
     },
   };
