@@ -10,13 +10,13 @@ import { useStorageActions } from '@/hooks/storage';
 import type { StorageFault } from '@/services/storage';
 
 export function RecoveryScreen({ fault }: { fault: StorageFault }) {
-  const { retryLabelKey, replacement } = RECOVERY_OPTIONS[fault];
+  const { retryLabelKey, canRestore, deletionPolicy } = RECOVERY_OPTIONS[fault];
   const { reopenStorage } = useStorageActions();
   const requestDeletion = useConfirmedDeletion();
   const showToast = useShowToast();
   const [isRetrying, setIsRetrying] = useState(false);
   const [hasRetryFailed, setHasRetryFailed] = useState(false);
-  const canReplaceData = replacement === 'always' || (replacement === 'afterRetry' && hasRetryFailed);
+  const canDelete = deletionPolicy === 'always' || (deletionPolicy === 'afterRetry' && hasRetryFailed);
 
   async function handleRetry() {
     setIsRetrying(true);
@@ -33,20 +33,22 @@ export function RecoveryScreen({ fault }: { fault: StorageFault }) {
       footer={retryLabelKey && <Button label={t(retryLabelKey)} isBusy={isRetrying} onPress={handleRetry} />}
     >
       <FaultExplanation fault={fault} />
-      {canReplaceData && (
+      {canRestore && (
         <>
           <SectionTitle
             title={t(retryLabelKey ? 'storage.recovery.otherOptions' : 'storage.recovery.options')}
           />
           <ListCard>
             <RestoreBackupRow />
-            <ListRow
-              icon="trash"
-              tone="danger"
-              title={t('storage.recovery.startEmpty')}
-              subtitle={t('storage.recovery.startEmptyHint')}
-              onPress={requestDeletion}
-            />
+            {canDelete && (
+              <ListRow
+                icon="trash"
+                tone="danger"
+                title={t('storage.recovery.startEmpty')}
+                subtitle={t('storage.recovery.startEmptyHint')}
+                onPress={requestDeletion}
+              />
+            )}
           </ListCard>
         </>
       )}

@@ -1,7 +1,7 @@
 import { type PropsWithChildren, useEffect } from 'react';
 
 import { usePlatform } from '@/hooks/core';
-import { StorageActionsContext, useStorageLifecycle } from '@/hooks/storage';
+import { StorageActionsContext, StorageFaultContext, useStorageLifecycle } from '@/hooks/storage';
 
 import { DeletionProgressScreen } from './DeletionProgressScreen';
 import { RecoveryNavigator } from './RecoveryNavigator';
@@ -25,7 +25,11 @@ export function StorageGate({ children }: PropsWithChildren) {
           {children}
         </ServicesProvider>
       )}
-      {state.status === 'failed' && <RecoveryNavigator key={state.fault} fault={state.fault} />}
+      {state.status === 'failed' && (
+        <StorageFaultContext value={state.fault}>
+          <RecoveryNavigator key={state.fault} fault={state.fault} />
+        </StorageFaultContext>
+      )}
       {state.status === 'deleting' && <DeletionProgressScreen />}
     </StorageActionsContext>
   );

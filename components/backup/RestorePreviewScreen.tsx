@@ -1,9 +1,14 @@
+import { use } from 'react';
+
 import { FigureTable } from '@/components/congregation/FigureTable';
+import { RECOVERY_OPTIONS } from '@/components/storage/recoveryOptions';
 import { AppText, Banner, Button, ListCard, ListRow, Screen } from '@/components/ui';
 import { t } from '@/constants/text';
 import { formatBackupTime } from '@/domain/backup';
 import { useToday } from '@/hooks/core';
+import { StorageFaultContext } from '@/hooks/storage';
 import { compareRowCounts, type RestorePreview } from '@/services/backup';
+import type { StorageFault } from '@/services/storage';
 
 interface RestorePreviewScreenProps {
   preview: RestorePreview;
@@ -11,9 +16,16 @@ interface RestorePreviewScreenProps {
   onCancel(): void;
 }
 
+function getWarningMessage(fault: StorageFault | null): string {
+  if (fault === null) return t('backup.restore.warning');
+  const isUnreadable = RECOVERY_OPTIONS[fault].deletionPolicy === 'always';
+  return t(isUnreadable ? 'backup.restore.unreadableWarning' : 'backup.restore.intactWarning');
+}
+
 export function RestorePreviewScreen({ preview, onConfirm, onCancel }: RestorePreviewScreenProps) {
   const { createdAt, archiveRowCounts, deviceRowCounts, hasIdentityCheckFailed } = preview;
   const today = useToday();
+  const fault = use(StorageFaultContext);
   const rows = compareRowCounts(archiveRowCounts, deviceRowCounts);
   const isDestructive = deviceRowCounts === null || rows.some((row) => row.deviceCount !== 0);
   return (
@@ -42,11 +54,7 @@ export function RestorePreviewScreen({ preview, onConfirm, onCancel }: RestorePr
         />
       </ListCard>
       {isDestructive && (
-        <Banner
-          tone="warning"
-          title={t('backup.restore.warningTitle')}
-          message={t(deviceRowCounts ? 'backup.restore.warning' : 'backup.restore.unreadableWarning')}
-        />
+        <Banner tone="warning" title={t('backup.restore.warningTitle')} message={getWarningMessage(fault)} />
       )}
       {rows.length > 0 ? (
         <FigureTable

@@ -102,6 +102,8 @@ export const backup = {
     warningTitle: 'This replaces everything on this phone',
     warning: 'Records that are not in the backup will be lost. This cannot be undone.',
     unreadableWarning: 'The records that Sheaf cannot open will be deleted. This cannot be undone.',
+    intactWarning:
+      'The records on this phone are probably intact, and may be newer than this backup. Go back and try to open them first. Replacing them cannot be undone.',
     confirm: 'Restore my records',
     confirmReplace: 'Replace my records',
     prompt: 'Confirm to restore the backup',
@@ -171,6 +173,11 @@ export const backup = {
     identityNotConfirmed: {
       title: 'Sheaf could not confirm that it is you',
       message: 'Nothing was changed. Please try again.',
+    },
+    insufficientSpace: {
+      title: 'Not enough space to restore',
+      message:
+        'Free at least {{missingMegabytes, number}} MB on this phone and try again. Nothing was changed.',
     },
     diskFull: {
       title: 'Your phone is out of space',

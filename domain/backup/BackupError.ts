@@ -7,6 +7,7 @@ export type BackupErrorCode =
   | 'invalidContent'
   | 'tooLargeToRestore'
   | 'tooLargeToBackUp'
+  | 'insufficientSpace'
   | 'identityNotConfirmed'
   | 'cancelled';
 

@@ -1,9 +1,12 @@
 import { createContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { usePlatform, useRequiredContext } from '@/hooks/core';
-import { createStorageController, type StorageActions } from '@/services/storage';
+import { createStorageController, type StorageActions, type StorageFault } from '@/services/storage';
 
 export const StorageActionsContext = createContext<StorageActions | null>(null);
+
+/** The fault whose recovery screens are shown, or null while the database is open. */
+export const StorageFaultContext = createContext<StorageFault | null>(null);
 
 export const useStorageActions = () => useRequiredContext(StorageActionsContext, 'StorageGate');
 

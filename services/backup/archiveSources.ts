@@ -6,6 +6,7 @@ import type { PickedDocument } from '@/platform/pickers';
 
 import { getCloudBackup } from './account';
 import { readHeader } from './archive/container';
+import { assertFreeSpace } from './freeSpace';
 import { createProgressReporter, type TaskOptions } from './progress';
 import { createScratchPath, deleteScratchFile } from './scratchFiles';
 
@@ -19,8 +20,10 @@ export interface ArchiveSource extends ByteSource {
 }
 
 /** Resolves to null when the user cancels, and rejects a file whose header cannot be restored. */
-export async function pickArchiveFile({ pickers }: Platform): Promise<PickedDocument | null> {
-  const file = await pickers.pickDocument();
+export async function pickArchiveFile(platform: Platform): Promise<PickedDocument | null> {
+  // The picker copies the file, whose size is not known yet.
+  await assertFreeSpace(platform, 0);
+  const file = await platform.pickers.pickDocument();
   try {
     if (file) await readHeader(file, MIGRATIONS.length);
     return file;

@@ -10,6 +10,8 @@ import { BackupStoreError } from '@/platform/backup';
 import { isDiskFullError } from '@/services/errors';
 import { ImageUnreadableError } from '@/services/images';
 
+import { InsufficientSpaceError } from './freeSpace';
+
 function classifyError(error: unknown) {
   if (error instanceof BackupError || error instanceof BackupStoreError) return error.code;
   if (error instanceof ImageUnreadableError) return 'imageUnreadable';
@@ -25,6 +27,8 @@ export function describeBackupError(error: unknown): { title: string; message: s
       archiveSize: formatByteCount(MAX_ARCHIVE_BYTES),
       tableSize: formatByteCount(MAX_TABLE_BYTES),
       entryCount: MAX_ENTRY_COUNT,
+      missingMegabytes:
+        error instanceof InsufficientSpaceError ? Math.ceil(error.missingBytes / 1_000_000) : 0,
     }),
   };
 }

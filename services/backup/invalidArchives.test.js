@@ -171,6 +171,14 @@ test('declared sizes and entry counts past a limit are refused before unpacking'
   expect(openSpy).not.toHaveBeenCalled();
 });
 
+test('insufficient free space is refused with the missing amount, before anything is written', async () => {
+  const largeArchive = setDeclaredSize(archive, 'images/', 30_000_000);
+  target.platform.files.getFreeBytes = async () => 20_000_000;
+  const error = await restoreBytes(target, largeArchive).catch((cause) => cause);
+  expect(describeBackupError(error).message).toMatch(/^Free at least 21 MB/);
+  expect(openSpy).not.toHaveBeenCalled();
+});
+
 test('an entry that unpacks past its declared size is refused before its content is parsed', async () => {
   const inflatedArchive = editEntries(archive, (texts) => (texts[ENTRIES_NAME] = '\n'.repeat(200_000)));
   await expect(restoreBytes(target, setDeclaredSize(inflatedArchive, ENTRIES_NAME, 100))).rejects.toThrow(

@@ -7,9 +7,11 @@ import { createImageBatch, deleteUnreferencedImageFiles } from '@/services/image
 import { confirmIdentity } from '@/services/lock';
 import type { Preferences } from '@/services/preferences';
 import { createStagingDatabase } from '@/services/storage';
+import { calculateSum } from '@/utils/calculateSum';
 
 import { createPlaintextReader, deriveCipherParameters, readHeader } from './archive/container';
 import { readVerifiedDirectory } from './archive/zipReader';
+import { assertFreeSpace } from './freeSpace';
 import type { Installation } from './installation';
 import { checkDirectory, loadArchive } from './loadArchive';
 import { type BackupStep, createProgressReporter, type TaskOptions } from './progress';
@@ -48,6 +50,7 @@ export async function restoreArchive(
     createPlaintextReader(platform, source, parameters, createReporter(step));
   const entries = await readVerifiedDirectory(startPass('verifying'));
   checkDirectory(entries);
+  await assertFreeSpace(platform, calculateSum(entries.map((entry) => entry.sizeBytes)));
 
   const staging = await createStagingDatabase(platform, header.schemaVersion, migrations);
   const images = createImageBatch(platform);

@@ -3,7 +3,7 @@ import type { Platform } from '@/platform';
 import { EncryptionUnavailableError } from '@/platform/sql';
 import { isCorruptionError, isDiskFullError } from '@/services/errors';
 
-const MIN_FREE_BYTES = 10 * 1024 * 1024;
+export const MIN_FREE_BYTES = 10 * 1024 * 1024;
 
 /** Why the records cannot be used. Each fault has a recovery screen. */
 export type StorageFault =

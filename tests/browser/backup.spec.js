@@ -1,6 +1,7 @@
 import {
   chooseBackupFile,
   fillNewPassphrase,
+  openBackupFile,
   openBackupScreen,
   PASSPHRASE,
   saveBackupFile,
@@ -185,6 +186,19 @@ test('the Home card leads to an offline file backup, which restores records, the
   await expect.poll(countReminders).toBeGreaterThan(0);
 });
 
+/** Starts and ends on the recovery screen of a full disk. */
+async function expectRefusalWithoutSpace(app) {
+  await app.callDevControl('updateState', { isDiskFull: true });
+  await app.tap(/^Restore a backup/);
+  await app.tap(/^Restore from a file/);
+  await app.tap('Choose a backup file');
+  await expect(app.getText('Free at least 11 MB on this phone')).toBeVisible();
+  await app.tap('Back');
+  await app.tap('Back');
+  await expect(app.getControl(/^Start empty/)).toBeHidden();
+  await app.callDevControl('updateState', { isDiskFull: false });
+}
+
 test('every recovery screen that can replace the data restores a backup', async ({ app, page }) => {
   await app.onboard();
   await app.logEntry({ Hours: 2 });
@@ -194,14 +208,13 @@ test('every recovery screen that can replace the data restores a backup', async 
   await app.tap('Back');
   await app.logEntry({ Hours: 1 });
 
-  for (const fault of ['keyMissing', 'corrupt', 'corruptAfterOpen', 'keyUnreadable', 'unknown']) {
+  for (const fault of ['diskFull', 'keyMissing', 'corrupt', 'corruptAfterOpen', 'keyUnreadable', 'unknown']) {
     await app.callDevControl('setStorageFault', fault);
     await page.reload();
-    if (['keyUnreadable', 'unknown'].includes(fault)) await app.tap('Try again');
-    await app.tap(/^Restore a backup/);
-    await app.tap(/^Restore from a file/);
-    await chooseBackupFile(app, filePath);
-    await submitPassphrase(app);
+    if (fault === 'diskFull') await expectRefusalWithoutSpace(app);
+    await openBackupFile(app, filePath);
+    const isUnreadable = /^(keyMissing|corrupt)/.test(fault);
+    await expect(app.getText(isUnreadable ? 'cannot open will be deleted' : 'probably intact')).toBeVisible();
     await app.tap('Replace my records');
     await app.tap('Not now');
     await app.expectValues({ Hours: '2 h' });

@@ -156,14 +156,15 @@ describe.each(['live', 'recovery'])('a %s restore', (mode) => {
 });
 
 describe('a restore from a recovery screen', () => {
-  const rejectOnce = (object, methodName) =>
-    jest.spyOn(object, methodName).mockRejectedValueOnce(new Error('disk I/O error'));
+  const rejectNextOpen = (message) =>
+    jest.spyOn(target.platform.sql, 'openEncrypted').mockRejectedValueOnce(new Error(message));
   const FAULT_INJECTORS = {
     keyMissing: () => target.device.secrets.delete(KEY_RECORD_NAME),
     keyUnreadable: () => target.device.secrets.set(KEY_RECORD_NAME, '{'),
     corrupt: async () => flipByte(await getDatabasePath(target), 100),
     corruptAfterOpen: async (rootPage) => flipByte(await getDatabasePath(target), (rootPage - 1) * PAGE_SIZE),
-    unknown: () => rejectOnce(target.platform.sql, 'openEncrypted'),
+    diskFull: () => rejectNextOpen('database or disk is full'),
+    unknown: () => rejectNextOpen('disk I/O error'),
   };
 
   test.each(Object.keys(FAULT_INJECTORS))('%s keeps the old files until it has succeeded', async (fault) => {

@@ -39,3 +39,11 @@ export async function submitPassphrase(app, passphrase = PASSPHRASE) {
   await app.fillFields({ 'Backup passphrase': passphrase });
   await app.tap('Open backup');
 }
+
+/** Starts on Onboarding or a recovery screen, and ends on the restore preview. */
+export async function openBackupFile(app, file) {
+  await app.tap(/^Restore a backup/);
+  await app.tap(/^Restore from a file/);
+  await chooseBackupFile(app, file);
+  await submitPassphrase(app);
+}
