@@ -58,7 +58,7 @@ test('an uploaded archive has no plaintext, restores after download, and leaves 
   expect((await readStatus()).lastBackupAt).toBe(device.currentTime.toISOString());
 });
 
-test('a cancelled backup waits for its pending write, which would otherwise recreate the deleted file', async () => {
+test('a cancelled backup waits for its pending write before deleting the file', async () => {
   const abortController = new AbortController();
   const { appendFile } = platform.files;
   let pendingWrite;
@@ -68,7 +68,7 @@ test('a cancelled backup waits for its pending write, which would otherwise recr
   };
   const backup = backUpToAccount(context, INPUT, { signal: abortController.signal });
   await expect(backup).rejects.toMatchObject({ code: 'cancelled' });
-  await pendingWrite;
+  await expect(pendingWrite).resolves.toBeUndefined();
   expect(await platform.files.listDirectory('cache/archives')).toEqual([]);
 });
 

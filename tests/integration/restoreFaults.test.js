@@ -5,6 +5,7 @@ import { KEY_RECORD_NAME } from '@/services/storage/keyRecord';
 import {
   createArchive,
   createBackupContext,
+  disableFsync,
   dumpData,
   PASSPHRASE,
   restoreBytes,
@@ -52,7 +53,7 @@ function observePlatform(platform, onOperation) {
 }
 
 function copyInstallation({ rootDirectory, device, platform }) {
-  const copy = createTestPlatform();
+  const copy = createTestPlatform({ configurePlatform: disableFsync });
   cpSync(rootDirectory, copy.rootDirectory, { recursive: true });
   for (const [key, value] of device.secrets) copy.device.secrets.set(key, value);
   copy.platform.cryptography = platform.cryptography;

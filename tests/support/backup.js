@@ -19,13 +19,26 @@ function deriveTestKey(passphrase, salt, iterationCount) {
   return createHash('sha256').update(passphrase).update(salt).update(String(iterationCount)).digest();
 }
 
+/** No backup test cuts the power: a copy of the files sees every committed write, flushed or not. */
+export function disableFsync({ sql: provider }) {
+  const { openEncrypted } = provider;
+  provider.openEncrypted = async (...args) => {
+    const connection = await openEncrypted(...args);
+    return {
+      ...connection,
+      executeScript: (source) =>
+        connection.executeScript(source.replace('synchronous = FULL', 'synchronous = OFF')),
+    };
+  };
+}
+
 export function addImage(context, bytes) {
   return saveImage(context, { mimeType: 'image/jpeg', bytes }, [], async () => {});
 }
 
 /** Returns a context that uses `deriveTestKey`. With `label`, a person, an entry and an image contain that text. */
 export async function createBackupContext(label) {
-  const context = await createTestContext();
+  const context = await createTestContext({ configurePlatform: disableFsync });
   context.platform.cryptography.deriveKey = async (...args) => deriveTestKey(...args);
   if (label) {
     await saveReturnVisit(context, { label });

@@ -2,7 +2,7 @@ export type WriteBytes = (bytes: Uint8Array) => Promise<void>;
 
 /**
  * Keeps one call of `writeOutput` in flight while `writeContent` prepares the next chunk. It settles only
- * after that call has, so that a late write cannot recreate a file that the caller deletes after a failure.
+ * after that call has, so that no write races with the caller's deletion of the file after a failure.
  */
 export async function runWithWriteBehind(
   writeOutput: WriteBytes,
