@@ -2,27 +2,34 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+const {
+  ITERATOR_HELPERS,
+  MISSING_GLOBALS,
+  MISSING_METHODS,
+  MISSING_STATIC_MEMBERS,
+} = require('./dev/missingBuiltIns');
+
 /** A layer may import only the layers after it. */
 const LAYERS = ['app', 'components', 'hooks', 'services', 'db', 'domain', 'platform', 'constants', 'utils'];
 const NODE_LAYERS = ['services', 'db', 'domain', 'constants', 'utils'];
 
-const MISSING_IN_HERMES = [
-  ...['toSorted', 'toBase64', 'toHex'].map((property) => ({ property })),
-  ...[
-    'Object.groupBy',
-    'Map.groupBy',
-    'Array.fromAsync',
-    'Uint8Array.fromBase64',
-    'Uint8Array.fromHex',
-    'Intl.PluralRules',
-    'Intl.Segmenter',
-    'Intl.RelativeTimeFormat',
-    'Intl.ListFormat',
-  ].map((name) => {
-    const [object, property] = name.split('.');
-    return { object, property };
-  }),
-].map((restriction) => ({ ...restriction, message: 'Hermes does not implement this.' }));
+const addHermesMessage = (restriction) => ({ ...restriction, message: 'Hermes does not implement this.' });
+
+const HERMES_RESTRICTIONS = {
+  globals: MISSING_GLOBALS.map((name) => addHermesMessage({ name })),
+  properties: [
+    ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, names]) =>
+      names.map((property) => ({ object, property })),
+    ),
+    { object: 'signal', property: 'reason' },
+  ].map(addHermesMessage),
+  syntax: [
+    // Zod has a `union` and an `intersection` of its own.
+    `CallExpression[callee.property.name=/^(${Object.values(MISSING_METHODS).flat().join('|')})$/][callee.object.name!='z']`,
+    `MemberExpression[property.name=/^(${ITERATOR_HELPERS.join('|')})$/] > CallExpression[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!='Object']`,
+    'Literal[regex.flags=/v/]',
+  ].map((selector) => addHermesMessage({ selector })),
+};
 
 function createLayerConfig(layer, index) {
   const patterns = [
@@ -53,8 +60,18 @@ function createLayerConfig(layer, index) {
     files: [`${layer}/**/*.{ts,tsx}`],
     rules: {
       '@typescript-eslint/no-restricted-imports': ['error', { paths, patterns }],
-      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
-      'no-restricted-globals': ['error', '__DEV__', 'Buffer', 'document', 'localStorage', 'window'],
+      'no-restricted-properties': ['error', ...HERMES_RESTRICTIONS.properties],
+      'no-restricted-syntax': ['error', ...HERMES_RESTRICTIONS.syntax],
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        'Buffer',
+        'document',
+        'localStorage',
+        'window',
+        { name: 'Blob', message: 'React Native cannot create a Blob from bytes.' },
+        ...HERMES_RESTRICTIONS.globals,
+      ],
       'no-console': 'error',
       'react/jsx-no-literals': 'error',
     },
