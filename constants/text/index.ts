@@ -63,4 +63,9 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+// i18next's own formatter builds and keeps an `Intl.NumberFormat` for each distinct set of values, and passes
+// the values to it as options. On Hermes each one is a slow native call.
+const numberFormatter = new Intl.NumberFormat('en');
+i18n.services.formatter!.add('number', (value) => numberFormatter.format(value));
+
 export const t = i18n.t;
