@@ -9,5 +9,13 @@ export const cryptography: Cryptography = {
   createUuid: randomUUID,
   getRandomBytes: getRandomBytesAsync,
   encodeBase64: fromByteArray,
-  ...createCipherAdapter(QuickCrypto, (bytes) => QuickCrypto.Buffer.from(bytes)),
+  ...createCipherAdapter(
+    // With inline requires, these wrappers keep the library and its Node polyfills off the start-up path.
+    {
+      pbkdf2: (...args) => QuickCrypto.pbkdf2(...args),
+      createCipheriv: (...args) => QuickCrypto.createCipheriv(...args),
+      createDecipheriv: (...args) => QuickCrypto.createDecipheriv(...args),
+    },
+    (bytes) => QuickCrypto.Buffer.from(bytes),
+  ),
 };
