@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const NAVY = '#0b1a3a';
 const applicationId = process.env.SHEAF_APPLICATION_ID ?? 'app.sheaf.tracker';
+const isReleaseBuild = ['preview', 'production'].includes(process.env.EAS_BUILD_PROFILE ?? '');
 const faceIDPermission = 'Sheaf uses Face ID to unlock your records.';
 
 /** Apple's required-reason codes for the APIs that React Native, SQLite and the Expo modules call. */
@@ -62,6 +63,8 @@ const config: ExpoConfig = {
     './plugins/withoutRemoteServices',
     './plugins/withoutSystemBackup',
     './plugins/withoutUnusedPermissions',
+    // Otherwise a release also registers the development client's URL scheme.
+    ['expo-dev-client', { addGeneratedScheme: !isReleaseBuild }],
     ['expo-sqlite', { useSQLCipher: true, enableFTS: true }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission }],
     ['expo-local-authentication', { faceIDPermission }],
