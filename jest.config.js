@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
+  'nitro-core',
   'victory',
   'firebase',
   '@firebase',
@@ -30,6 +31,8 @@ function createPhoneProject(system) {
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       '/node_modules/@react-native/babel-preset/',
+      // Victory's CommonJS builds are many files that need no transform.
+      '/node_modules/victory-(?!native)[^/]+/lib(-vendor)?/',
     ],
   };
 }

@@ -1,14 +1,11 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
-import { createTestPlatform } from '@/tests/support/testContext';
-
-import { App } from './App';
+import { pressControl, renderApp } from '@/tests/support/renderApp';
 
 test('a new user completes onboarding and logs an entry', async () => {
-  const { platform, device } = createTestPlatform();
-  render(<App platform={platform} />);
-  await userEvent.press(await screen.findByLabelText('Get started'));
-  await userEvent.press(await screen.findByLabelText('Log activity'));
+  const { device } = await renderApp();
+  await pressControl('Get started');
+  await pressControl('Log activity');
   await userEvent.paste(await screen.findByLabelText('Minutes'), '90');
   await userEvent.press(screen.getByLabelText('Save'));
   expect(await screen.findByLabelText('Hours: 1 h 30 min')).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { completeOnboarding } from '@/services/settings';
 import { createArchive, createBackupContext, createByteSource, PASSPHRASE } from '@/tests/support/backup';
+import { pressControl } from '@/tests/support/renderApp';
 import { createTestPlatform } from '@/tests/support/testContext';
 
 test('a build without Firebase settings says so, restores a file from Onboarding and offers the lock', async () => {
@@ -20,11 +21,11 @@ test('a build without Firebase settings says so, restores a file from Onboarding
   await userEvent.press(await screen.findByText('Restore a backup'));
   expect(await screen.findByText(/has no online backup/)).toBeOnTheScreen();
   await userEvent.press(screen.getByText('Restore from a file'));
-  await userEvent.press(await screen.findByLabelText('Choose a backup file'));
+  await pressControl('Choose a backup file');
   await userEvent.paste(await screen.findByLabelText('Backup passphrase'), PASSPHRASE);
   await userEvent.press(screen.getByLabelText('Open backup'));
-  await userEvent.press(await screen.findByLabelText('Restore my records'));
-  await userEvent.press(await screen.findByLabelText('Not now'));
+  await pressControl('Restore my records');
+  await pressControl('Not now');
   expect(await screen.findByLabelText('Hours: 3 min')).toBeOnTheScreen();
   expect(dispose).toHaveBeenCalledTimes(1);
 

@@ -1,11 +1,9 @@
-import { fireEvent, render, screen, userEvent, within } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
-import { App } from '@/app/App';
 import { saveEntry } from '@/services/activity';
 import { saveGoal, saveWeeklyPlan } from '@/services/goals';
 import { completeOnboarding } from '@/services/settings';
-import { openStorage } from '@/services/storage';
-import { createTestPlatform } from '@/tests/support/testContext';
+import { renderApp } from '@/tests/support/renderApp';
 
 /** Gives the chart a width, as the native layout pass would, and returns its path data. */
 async function layOutChart(label) {
@@ -15,15 +13,12 @@ async function layOutChart(label) {
 }
 
 test('the Goals tab draws its charts with native SVG views', async () => {
-  const { platform } = createTestPlatform();
-  const context = await openStorage(platform);
-  await completeOnboarding(context, { mode: 'simple', modules: ['goals'], role: 'regular_pioneer' });
-  await saveGoal(context, { metric: 'hours', period: 'month', target: 10, startMonth: '2027-01' });
-  await saveWeeklyPlan(context, { plannedMinutes: [0, 0, 0, 0, 0, 120, 0] });
-  await saveEntry(context, { date: '2027-01-12', minutes: 300 });
-  await context.database.destroy();
-
-  render(<App platform={platform} />);
+  await renderApp(async (context) => {
+    await completeOnboarding(context, { mode: 'simple', modules: ['goals'], role: 'regular_pioneer' });
+    await saveGoal(context, { metric: 'hours', period: 'month', target: 10, startMonth: '2027-01' });
+    await saveWeeklyPlan(context, { plannedMinutes: [0, 0, 0, 0, 0, 120, 0] });
+    await saveEntry(context, { date: '2027-01-12', minutes: 300 });
+  });
   expect(await screen.findByText('50%')).toBeOnTheScreen();
   const barPaths = await layOutChart('Hours by month');
   const linePaths = await layOutChart('Hours: running total');

@@ -1,11 +1,11 @@
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createRef, useImperativeHandle } from 'react';
 import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 
 import { OverlayLayers } from '@/app/OverlayLayers';
-import { AppText, ThemeProvider, useConfirm, useShowToast } from '@/components/ui';
-import { PlatformContext } from '@/hooks/core';
+import { AppText, useConfirm, useShowToast } from '@/components/ui';
 import { getLockController } from '@/services/lock';
+import { renderWithTheme } from '@/tests/support/renderWithTheme';
 import { createTestPlatform } from '@/tests/support/testContext';
 
 import { LockGate } from './LockGate';
@@ -26,16 +26,13 @@ test('a toast and a dialog that open while locked stay silent and unreachable un
   const contentRef = createRef();
   await controller.saveSetting(true);
   device.authenticationResults.push('failed');
-  render(
-    <PlatformContext value={platform}>
-      <ThemeProvider>
-        <LockGate>
-          <OverlayLayers>
-            <Content ref={contentRef} />
-          </OverlayLayers>
-        </LockGate>
-      </ThemeProvider>
-    </PlatformContext>,
+  renderWithTheme(
+    platform,
+    <LockGate>
+      <OverlayLayers>
+        <Content ref={contentRef} />
+      </OverlayLayers>
+    </LockGate>,
   );
   await screen.findByText(/could not confirm/);
   expect(contentRef.current).toBeNull();
@@ -64,13 +61,7 @@ test('a launch that stays locked deletes the shared files of the previous launch
   await platform.files.writeFile('cache/shared/previous/records.xlsx', Uint8Array.of(1));
   await getLockController(platform).saveSetting(true);
   device.authenticationResults.push('failed');
-  render(
-    <PlatformContext value={platform}>
-      <ThemeProvider>
-        <LockGate />
-      </ThemeProvider>
-    </PlatformContext>,
-  );
+  renderWithTheme(platform, <LockGate />);
   await screen.findByText(/could not confirm/);
   await waitFor(async () => expect(await platform.files.listDirectory('cache')).toEqual([]));
 });

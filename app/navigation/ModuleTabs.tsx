@@ -17,7 +17,7 @@ import { ModuleTabBar } from './ModuleTabBar';
 
 const Tabs = createBottomTabNavigator();
 
-const TAB_SCREENS: Record<ModuleName, () => ComponentType> = {
+export const TAB_SCREENS: Record<ModuleName, () => ComponentType> = {
   activity: () => HomeScreen,
   bible: () => BibleScreen,
   goals: () => GoalsScreen,

@@ -3,13 +3,12 @@ import { Path } from 'react-native-svg';
 
 import { OverlayLayers } from '@/app/OverlayLayers';
 import { ServicesProvider } from '@/app/storage/ServicesProvider';
-import { ThemeProvider } from '@/components/ui';
 import { THEMES_BY_NAME } from '@/constants/theme';
 import { BADGE_DEFINITIONS } from '@/domain/badges';
-import { PlatformContext } from '@/hooks/core';
 import { ThemeContext } from '@/hooks/preferences';
 import { saveEntry } from '@/services/activity';
 import { getLockController } from '@/services/lock';
+import { renderWithTheme } from '@/tests/support/renderWithTheme';
 import { createTestContext } from '@/tests/support/testContext';
 
 import { BadgeArt } from './BadgeArt';
@@ -37,16 +36,13 @@ test('the celebration waits for the lock to open, and then plays once', async ()
   jest.useFakeTimers();
   const lockController = getLockController(context.platform);
   lockController.lockNow();
-  render(
-    <PlatformContext value={context.platform}>
-      <ThemeProvider>
-        <ServicesProvider context={context}>
-          <OverlayLayers>
-            <BadgeCelebration />
-          </OverlayLayers>
-        </ServicesProvider>
-      </ThemeProvider>
-    </PlatformContext>,
+  renderWithTheme(
+    context.platform,
+    <ServicesProvider context={context}>
+      <OverlayLayers>
+        <BadgeCelebration />
+      </OverlayLayers>
+    </ServicesProvider>,
   );
   const findCelebration = () => screen.queryByLabelText('Well done! A new badge: First log');
   const countHaptics = () => context.device.events.filter((event) => event.startsWith('haptic')).length;
