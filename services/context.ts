@@ -1,5 +1,4 @@
 import type { Database } from '@/db/schema';
-import { markVacuumPending } from '@/db/vacuum';
 import { type Day, toDay } from '@/domain/dates';
 import type { Platform } from '@/platform';
 import type { Emitter } from '@/utils/emitter';
@@ -37,11 +36,6 @@ export interface ServiceContext {
   changes: Emitter<readonly DataTopic[]>;
 }
 
-/** Any change can leave old text in unused page space, except to the reading position, which has none. */
-export function requiresVacuum(topics: readonly DataTopic[]): boolean {
-  return topics.length !== 1 || topics[0] !== 'biblePosition';
-}
-
 /**
  * Runs `write` in a transaction and, once that is durable, emits `topics`.
  * `write` must query through `transaction`: `context.database` would deadlock on the mutex.
@@ -51,10 +45,7 @@ export async function commitChange<Result>(
   topics: readonly DataTopic[],
   write: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
-  const result = await context.database.transaction().execute(async (transaction) => {
-    if (requiresVacuum(topics)) await markVacuumPending(transaction);
-    return write(transaction);
-  });
+  const result = await context.database.transaction().execute(write);
   context.changes.emit(topics);
   return result;
 }

@@ -1,4 +1,4 @@
 export interface VacuumTables {
-  /** Has one row from the commit of a change until the VACUUM after it has finished. */
+  /** Has one row from the commit that deletes or updates a record until the VACUUM after it has finished. */
   devicePendingVacuum: { id: 1 };
 }

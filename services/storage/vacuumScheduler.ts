@@ -1,5 +1,5 @@
 import { runPendingVacuum } from '@/db/vacuum';
-import { requiresVacuum, type ServiceContext } from '@/services/context';
+import type { ServiceContext } from '@/services/context';
 
 /** VACUUM rewrites the whole file, so it runs when the user is not waiting. */
 export interface VacuumScheduler {
@@ -12,7 +12,7 @@ export interface VacuumScheduler {
 export function createVacuumScheduler({ database, changes }: ServiceContext): VacuumScheduler {
   let hasRecentChange = false;
   let latestRun = Promise.resolve();
-  const unsubscribe = changes.subscribe((topics) => void (hasRecentChange ||= requiresVacuum(topics)));
+  const unsubscribe = changes.subscribe(() => void (hasRecentChange = true));
   const runIfPending = () => (latestRun = runPendingVacuum(database));
 
   return {

@@ -33,6 +33,7 @@ beforeEach(async () => {
   installation = createTestPlatform();
   onSqlExecuted = () => {};
   observeSql(installation.platform, (source) => onSqlExecuted(source));
+  jest.spyOn(installation.platform.sql, 'openEncrypted');
   context = (await launchStorage(installation.platform)).getState().context;
   // Growing the rows rebalances the b-trees. Without `commitChange`, no VACUUM is pending beforehand.
   await context.database.transaction().execute(async (transaction) => {
@@ -81,12 +82,14 @@ test('a process killed after any statement erases nobody, or leaves no copy afte
 });
 
 test('a failed VACUUM does not reject the erasure, and is retried', async () => {
-  onSqlExecuted = (source) => {
-    if (source === 'VACUUM') throw new Error('database or disk is full');
-  };
+  const connection = await installation.platform.sql.openEncrypted.mock.results[0].value;
+  const { prepare } = connection;
+  connection.prepare = (source) =>
+    source === 'VACUUM' ? Promise.reject(new Error('database or disk is full')) : prepare(source);
   expect(await eraseStalePeople(context, 24, ERASED_IDS)).toBe(ERASED_IDS.length);
   expect(await hasErasedMarker(installation)).toBe(true);
 
+  connection.prepare = prepare;
   onSqlExecuted = jest.fn();
   await jest.advanceTimersByTimeAsync(300_000);
   expect(onSqlExecuted.mock.calls.filter(([source]) => source === 'VACUUM')).toHaveLength(1);

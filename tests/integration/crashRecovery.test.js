@@ -12,6 +12,7 @@ import { createTestPlatform } from '@/tests/support/testContext';
 
 const KILL_COUNT = 200;
 const KILLS_PER_DATABASE = 10;
+const IDLE_PROCESS_COUNT = 2;
 const KEY_HEX = 'ab'.repeat(32);
 
 /** The process is killed `delayMicroseconds` after it has printed `lineCount` lines. Line 1 precedes the migration. */
@@ -35,11 +36,24 @@ function bundleProcess(outputDirectory) {
   return outputPath;
 }
 
+/** Start-up takes longer than a run, so the next processes start early and wait for their options. */
+const idleProcesses = [];
+afterEach(() => idleProcesses.splice(0).forEach((child) => child.kill()));
+
+function acquireProcess(bundlePath) {
+  while (idleProcesses.length <= IDLE_PROCESS_COUNT)
+    idleProcesses.push(
+      spawn(process.execPath, [bundlePath], {
+        env: { NODE_PATH: path.resolve('node_modules') },
+        stdio: ['pipe', 'pipe', 'inherit'],
+      }),
+    );
+  return idleProcesses.shift();
+}
+
 async function runUntilKilled(bundlePath, options, { lineCount, delayMicroseconds }) {
-  const child = spawn(process.execPath, [bundlePath, JSON.stringify(options)], {
-    env: { NODE_PATH: path.resolve('node_modules') },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  const child = acquireProcess(bundlePath);
+  child.stdin.end(JSON.stringify(options));
   let output = '';
   const listLines = () => output.split('\n').slice(0, -1);
   child.stdout.on('data', (chunk) => {

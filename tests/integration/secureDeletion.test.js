@@ -54,6 +54,9 @@ function editAndDeleteScatteredRows() {
     `marker-${isErased(id) ? 'erased' : 'kept'}-end ${'x'.repeat(paddingLength)}`;
   return commitChange(context, ['settings'], async (transaction) => {
     await sql`CREATE TABLE notes (id INTEGER PRIMARY KEY, note TEXT)`.execute(transaction);
+    // `notes` has no trigger of its own, so deleting a record makes the VACUUM pending.
+    await insertRows(transaction, 'settings', [{ key: 'unused', value: '{}' }]);
+    await transaction.deleteFrom('settings').execute();
     await insertRows(
       transaction,
       'notes',

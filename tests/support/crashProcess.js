@@ -1,12 +1,15 @@
-// Migrates the database and then commits rows until it is killed. Prints one line per event.
-import { writeSync } from 'node:fs';
+// Reads its options from stdin, migrates the database and commits rows until it is killed.
+// Prints one line per event.
+import { readFileSync, writeSync } from 'node:fs';
 
 import { openDatabase } from '@/db/openDatabase';
+import { runPendingVacuum } from '@/db/vacuum';
 import { createSqlProvider } from '@/dev/node/sql';
-import { commitChange } from '@/services/context';
-import { createEmitter } from '@/utils/emitter';
 
 import { createMigrations } from './crashMigrations';
+
+/** Near the last kill point, so that few runs wait for the VACUUM to finish. */
+const VACUUM_WRITE_INDEX = 6;
 
 const printLine = (line) => writeSync(1, `${line}\n`);
 
@@ -15,22 +18,23 @@ async function writeUntilKilled({ rootDirectory, databaseName, keyHex, schemaVer
   // A small cache makes SQLite spill uncommitted pages into the WAL, as a large transaction does.
   await connection.executeScript('PRAGMA cache_size = 10');
   printLine('migrating');
-  const context = {
-    database: await openDatabase(connection, createMigrations(schemaVersion)),
-    changes: createEmitter(),
-  };
+  const database = await openDatabase(connection, createMigrations(schemaVersion));
   printLine('migrated');
   for (let writeIndex = 0; ; writeIndex++) {
     const id = `${runIndex}-${writeIndex}`;
-    await commitChange(context, ['settings'], async (transaction) => {
+    await database.transaction().execute(async (transaction) => {
       const value = JSON.stringify({ padding: 'x'.repeat((writeIndex % 3) * 2500) });
       for (const table of ['settings', 'deviceSettings'])
         await transaction.insertInto(table).values({ key: id, value }).execute();
       // A DELETE adds a WAL checkpoint to the write.
       if (writeIndex % 3 === 1) await transaction.deleteFrom('settings').where('key', '=', '').execute();
+      // An UPDATE makes a VACUUM pending.
+      if (writeIndex === VACUUM_WRITE_INDEX)
+        await transaction.updateTable('settings').set({ value: '{}' }).where('key', '=', id).execute();
     });
     printLine(id);
+    await runPendingVacuum(database);
   }
 }
 
-void writeUntilKilled(JSON.parse(process.argv[2]));
+void writeUntilKilled(JSON.parse(readFileSync(0, 'utf8')));
