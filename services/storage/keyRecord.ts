@@ -44,6 +44,12 @@ export function writeKeyRecord({ secrets }: Platform, record: StoredKeyRecord): 
   return secrets.setItem(KEY_RECORD_NAME, JSON.stringify(record));
 }
 
+/** On a full disk, Android's secure store reports success but keeps the value only in memory. */
+export async function rewriteKeyRecord(platform: Platform): Promise<void> {
+  const record = await readKeyRecord(platform);
+  if (record) await writeKeyRecord(platform, record);
+}
+
 export function deleteKeyRecord({ secrets }: Platform): Promise<void> {
   return secrets.removeItem(KEY_RECORD_NAME);
 }

@@ -7,6 +7,7 @@ import { readImage } from '@/services/images';
 import { saveReturnVisit } from '@/services/visits';
 import { createInstallation, launchStorage, listPersonLabels } from '@/tests/support/installation';
 import { flipByte, getDatabasePath, hashFiles, PAGE_SIZE } from '@/tests/support/storageFiles';
+import { createTestPlatform } from '@/tests/support/testContext';
 
 import { openStorage } from '.';
 import { createKeyRecord, writeKeyRecord } from './keyRecord';
@@ -120,4 +121,20 @@ test('an intact launch deletes only the image files that have no row', async () 
   await writeUnreferencedImage();
   await launchStorage(platform);
   expect(await platform.files.listDirectory('documents/images')).toEqual(expectedNames);
+});
+
+test('a key that a full disk kept only in memory is written to disk before records are saved', async () => {
+  const { platform: newPlatform, device } = createTestPlatform();
+  jest.spyOn(newPlatform.sql, 'openEncrypted').mockRejectedValueOnce(new Error('database or disk is full'));
+  const controller = await launchStorage(newPlatform);
+  expect(controller.getState().fault).toBe('diskFull');
+
+  const setItem = jest.spyOn(newPlatform.secrets, 'setItem');
+  await controller.reopenStorage();
+  await saveReturnVisit(controller.getState().context, { label: 'Ben' });
+  await controller.stop();
+  // Only the writes after the disk had space again outlive the process.
+  device.secrets.clear();
+  for (const [key, value] of setItem.mock.calls) device.secrets.set(key, value);
+  expect(await listPersonLabels(await launchStorage(newPlatform))).toEqual(['Ben']);
 });

@@ -6,6 +6,7 @@ import { hashFiles } from '@/tests/support/storageFiles';
 import { createEmitter } from '@/utils/emitter';
 
 import { createStagingDatabase } from '.';
+import { KEY_RECORD_NAME } from './keyRecord';
 
 let platform;
 let device;
@@ -67,6 +68,18 @@ test.each(['reopen', 'relaunch'])(
     expect(Object.keys(hashFiles(rootDirectory)).filter((name) => name in originalFiles)).toEqual([]);
   },
 );
+
+test('a launch that finds no key keeps a database that the previous launch promoted', async () => {
+  await (await stagePerson()).promote();
+  const keyRecord = device.secrets.get(KEY_RECORD_NAME);
+  device.secrets.delete(KEY_RECORD_NAME);
+  const controller = await launchStorage(platform);
+  expect(controller.getState().fault).toBe('keyMissing');
+
+  device.secrets.set(KEY_RECORD_NAME, keyRecord);
+  expect(await controller.reopenStorage()).toBe(true);
+  expect(await listPersonLabels(controller)).toEqual(['Ben']);
+});
 
 test('a failed promotion keeps the live database', async () => {
   const staging = await stagePerson();

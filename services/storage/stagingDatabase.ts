@@ -3,7 +3,7 @@ import { openDatabase, runMigrations, SchemaVersionError } from '@/db/openDataba
 import type { Database } from '@/db/schema';
 import type { Platform } from '@/platform';
 
-import { createKeyRecord, DELETION_TOMBSTONE, readKeyRecord, writeKeyRecord } from './keyRecord';
+import { createKeyRecord, writeKeyRecord } from './keyRecord';
 
 /** Distinguishes an abandoned staging database from a live one whose key is gone. */
 const STAGING_NAME_SECRET = 'sheaf.stagingDatabase';
@@ -26,9 +26,7 @@ export interface StagingDatabase {
 export async function deleteAbandonedStagingDatabase(platform: Platform): Promise<void> {
   const stagingName = await platform.secrets.getItem(STAGING_NAME_SECRET);
   if (stagingName === null) return;
-  const record = await readKeyRecord(platform);
-  if (record === DELETION_TOMBSTONE || record?.databaseName !== stagingName)
-    await platform.sql.deleteDatabase(stagingName);
+  await platform.sql.deleteDatabase(stagingName);
   await platform.secrets.removeItem(STAGING_NAME_SECRET);
 }
 
@@ -56,6 +54,8 @@ export async function createStagingDatabase(
       migrate: () => runMigrations(database, connection, migrations, schemaVersion),
       async promote() {
         await database.destroy();
+        // Removed first, so that a launch with a missing key never deletes the live database as abandoned.
+        await platform.secrets.removeItem(STAGING_NAME_SECRET);
         await writeKeyRecord(platform, record);
         isPromoted = true;
       },

@@ -6,6 +6,7 @@ import { createEmitter, type Subscribe } from '@/utils/emitter';
 
 import { beginDeletion } from './deletion';
 import { classifyOpenError, type StorageFault } from './faults';
+import { rewriteKeyRecord } from './keyRecord';
 import { deleteScratchFiles, deleteUnreferencedFiles } from './maintenance';
 import { openSession, type StorageSession } from './session';
 
@@ -116,6 +117,8 @@ export function createStorageController(platform: Platform): StorageController {
     reopenStorage: () =>
       enqueueOperation(async () => {
         if (session) await closeDatabase({ status: 'closed' });
+        // `openDatabase` reports a secure store that is unreadable.
+        await rewriteKeyRecord(platform).catch(() => {});
         await openDatabase();
         return state.status === 'open';
       }),
