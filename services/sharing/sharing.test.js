@@ -1,7 +1,8 @@
+import { getLockController } from '@/services/lock';
 import { launchStorage } from '@/tests/support/installation';
 import { createTestPlatform } from '@/tests/support/testContext';
 
-import { shareFile } from '.';
+import { shareFile, sharePdf } from '.';
 import { deleteExpiredSharedFiles } from './temporaryFiles';
 
 const FILE = { baseName: 'Report', extension: 'txt', bytes: Uint8Array.of(1) };
@@ -22,6 +23,32 @@ test('a shared file is kept while the share sheet is open and for 10 minutes aft
   await shareFile(platform, FILE);
   expect(await countSharedFilesAt('11:09:59')).toBe(1);
   expect(await countSharedFilesAt('11:10')).toBe(0);
+});
+
+test('a document that is ready in the background or under the lock is shared only after the unlock', async () => {
+  const flushPromises = () => new Promise(setImmediate);
+  const lock = getLockController(platform);
+  await lock.saveSetting(true);
+  lock.start();
+  await flushPromises();
+  const writeFile = jest.spyOn(platform.files, 'writeFile');
+  device.appState.emit('background');
+  const sharing = Promise.all([
+    shareFile(platform, FILE),
+    sharePdf(platform, { baseName: 'Card', html: '' }),
+  ]);
+  await flushPromises();
+  device.currentTime = new Date('2027-01-15T10:02');
+  device.authenticationResults.push('cancelled');
+  device.appState.emit('active');
+  await flushPromises();
+  expect(lock.getState().status).toBe('locked');
+  expect(writeFile).not.toHaveBeenCalled();
+  expect(device.shares).toEqual([]);
+
+  await lock.unlock();
+  await sharing;
+  expect(device.shares).toHaveLength(2);
 });
 
 test('a file expires when sharing failed and when the clock was set backwards', async () => {
