@@ -109,6 +109,7 @@ export const privacy = {
     disabledReminders: 'Reminders turned off',
   },
   columns: {
+    absentMonths: 'Not on the roster in',
     activePublisherCount: 'Active publishers',
     addedDate: 'Added on',
     address: 'Address',

@@ -4,6 +4,7 @@ import path from 'node:path';
 import readExcelFile from 'read-excel-file/universal';
 
 import { selectTableNames } from '@/db/backup';
+import { addMembers } from '@/services/congregation';
 import { getLockController } from '@/services/lock';
 import { saveReturnVisit } from '@/services/visits';
 import { launchStorage } from '@/tests/support/installation';
@@ -103,6 +104,15 @@ test('the workbook has all the typed text, with names and words instead of ids a
     ['Settings', ['Weekly plan: Saturday', '2 h 30 min']],
   ];
   for (const [sheetName, row] of expectedRows) expect(rowsBySheet[sheetName]).toContainEqual(row);
+});
+
+test('the Members worksheet lists absentMonths', async () => {
+  const member = { displayName: 'Ana', group: 'North', role: 'publisher', membershipStartMonth: '2026-01' };
+  await addMembers(context, [{ ...member, absentMonths: ['2026-03', '2026-04'] }]);
+  expect((await exportWorkbook()).rowsBySheet.Members).toEqual([
+    ['Name', 'Group', 'Role', 'From', 'Until', 'Not on the roster in'],
+    ['Ana', 'North', 'Publisher', '2026-01', null, '2026-03, 2026-04'],
+  ]);
 });
 
 test('a name such as =1+1 is text, and empty worksheets are left out', async () => {

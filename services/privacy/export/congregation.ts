@@ -57,6 +57,7 @@ export function buildCongregationWorksheets(records: AllRecords): Worksheet[] {
       role: ROLE_LABELS[member.role],
       start: member.membershipStartMonth,
       end: member.membershipEndMonth,
+      absentMonths: (JSON.parse(member.absentMonths) as string[]).join(', '),
     })),
     buildWorksheet('memberReports', sortedReports, (report) => ({
       name: membersById[report.memberId].displayName,
