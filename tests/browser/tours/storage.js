@@ -9,18 +9,23 @@ const FAULT_TITLES = {
   unknown: 'Your records could not be opened',
 };
 
-export async function walkScreens({ app, page, isFull, captureScreen }) {
+/** Reopens storage through the retry button where there is one, which is faster than a reload. */
+async function reopenWithFault(app, fault) {
+  await app.callDevControl('setStorageFault', fault);
+  const retryButton = app.getControl(/^(Try again|Open my other records)$/);
+  await ((await retryButton.isVisible()) ? retryButton.click() : app.page.reload());
+}
+
+export async function walkScreens({ app, isFull, captureScreen }) {
   // The recovery screens do not depend on the data, so each variant walks half of them.
   const faults = Object.entries(FAULT_TITLES).filter((_, index) => index % 2 === Number(isFull));
   for (const [fault, title] of faults) {
-    await app.callDevControl('setStorageFault', fault);
-    await page.reload();
+    await reopenWithFault(app, fault);
     await app.getControl(title, 'heading').waitFor();
     await captureScreen(fault);
   }
 
-  await app.callDevControl('setStorageFault', 'deletionIncomplete');
-  await page.reload();
+  await reopenWithFault(app, 'deletionIncomplete');
   await app.tap('Settings');
   await app.tap(/^Delete all data/);
   await captureScreen('delete-all');
