@@ -51,9 +51,10 @@ export function injectStorageFaults(platform: Platform): void {
       return fault === 'keyMissing' ? null : value;
     },
     async setItem(key, value) {
+      const isNewKeyRecord = key === KEY_RECORD_NAME && value !== (await secrets.getItem(key));
       await secrets.setItem(key, value);
       // A new key record replaces the database that had the fault.
-      if (key === KEY_RECORD_NAME && getStorageFault() !== 'deletionIncomplete') setStorageFault(null);
+      if (isNewKeyRecord && getStorageFault() !== 'deletionIncomplete') setStorageFault(null);
     },
   };
   platform.sql = {

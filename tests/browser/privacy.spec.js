@@ -22,6 +22,7 @@ test('the Privacy screen counts the records and exports them after the prompt', 
 
   await app.tap(/^Export to Excel/);
   await app.tap('Export');
+  await expect(app.getText('Preparing your workbook…')).toBeVisible();
   const [download] = await Promise.all([page.waitForEvent('download'), answerPrompt(app, 'Succeed')]);
   expect(download.suggestedFilename()).toBe('Sheaf-records-2027-01-15.xlsx');
   expect(findMarkers(readFileSync(await download.path()), ['Ana Reis'])).toEqual(['Ana Reis']);
