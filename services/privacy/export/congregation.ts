@@ -50,6 +50,12 @@ export function buildCongregationWorksheets(records: AllRecords): Worksheet[] {
   const membersById = indexById(members);
   const reportsByMemberId = groupItems(memberReports, (report) => [report.memberId]);
   const sortedReports = members.flatMap((member) => reportsByMemberId.get(member.id) ?? []);
+  const reminderLabels = new Map(
+    [...new Set(assignments.map(({ reminderMinutes }) => reminderMinutes))].map((minutes) => [
+      minutes,
+      formatReminderOffset(minutes),
+    ]),
+  );
   return [
     buildWorksheet('members', members, (member) => ({
       name: member.displayName,
@@ -77,7 +83,7 @@ export function buildCongregationWorksheets(records: AllRecords): Worksheet[] {
       title: assignment.title,
       assignee: membersById[assignment.memberId].displayName,
       assistant: assignment.assistantId && membersById[assignment.assistantId].displayName,
-      reminder: formatReminderOffset(assignment.reminderMinutes),
+      reminder: reminderLabels.get(assignment.reminderMinutes),
       done: BOOLEAN_LABELS[assignment.done],
     })),
   ];
