@@ -13,6 +13,7 @@ import { ThemeProvider } from '@/components/ui';
 import { PlatformContext, useDeviceTimeSettings } from '@/hooks/core';
 import type { Platform } from '@/platform';
 
+import { ErrorBoundary } from './ErrorBoundary';
 import { LockGate } from './lock/LockGate';
 import { RootNavigator } from './navigation/RootNavigator';
 import { OverlayLayers } from './OverlayLayers';
@@ -39,9 +40,11 @@ export function App({ platform }: { platform: Platform }) {
               <StatusBar style="light" />
               <LockGate>
                 <StorageGate>
-                  <OverlayLayers>
-                    <RootNavigator />
-                  </OverlayLayers>
+                  <ErrorBoundary>
+                    <OverlayLayers>
+                      <RootNavigator />
+                    </OverlayLayers>
+                  </ErrorBoundary>
                 </StorageGate>
               </LockGate>
             </ThemeProvider>
