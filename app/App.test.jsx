@@ -5,6 +5,7 @@ import { pressControl, renderApp } from '@/tests/support/renderApp';
 test('a new user completes onboarding and logs an entry', async () => {
   const { device } = await renderApp();
   await pressControl('Get started');
+  await pressControl('Finish');
   await pressControl('Log activity');
   await userEvent.paste(await screen.findByLabelText('Minutes'), '90');
   await userEvent.press(screen.getByLabelText('Save'));

@@ -5,6 +5,7 @@ import { pressControl, renderApp } from '@/tests/support/renderApp';
 test('a long press and a plain press both open the verse actions', async () => {
   await renderApp();
   await pressControl('Get started');
+  await pressControl('Finish');
   await userEvent.press(await screen.findByRole('tab', { name: 'Bible' }));
   await pressControl('Start reading');
 

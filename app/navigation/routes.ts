@@ -6,6 +6,7 @@ import { type BibleRoutes, bibleScreens } from '@/app/bible/routes';
 import { type ChatReportsRoutes, chatReportsScreens } from '@/app/chatReports/routes';
 import { type CongregationRoutes, congregationScreens } from '@/app/congregation/routes';
 import { type GoalsRoutes, goalsScreens } from '@/app/goals/routes';
+import { type OnboardingRoutes, onboardingScreens } from '@/app/onboarding/routes';
 import { type PrivacyRoutes, privacyScreens } from '@/app/privacy/routes';
 import { type RemindersRoutes, remindersScreens } from '@/app/reminders/routes';
 import { type ReportsRoutes, reportsScreens } from '@/app/reports/routes';
@@ -29,6 +30,7 @@ declare global {
         ChatReportsRoutes,
         CongregationRoutes,
         GoalsRoutes,
+        OnboardingRoutes,
         PrivacyRoutes,
         RemindersRoutes,
         ReportsRoutes,
@@ -52,6 +54,7 @@ export const STACK_SCREENS = {
   ...chatReportsScreens,
   ...congregationScreens,
   ...goalsScreens,
+  ...onboardingScreens,
   ...privacyScreens,
   ...remindersScreens,
   ...reportsScreens,

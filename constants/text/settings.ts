@@ -46,5 +46,7 @@ export const settings = {
     role: 'How do you serve?',
     changeLater: 'You can change all of this later in Settings.',
     start: 'Get started',
+    setupTitle: 'Make it yours',
+    finish: 'Finish',
   },
 } as const;

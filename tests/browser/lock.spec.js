@@ -31,6 +31,7 @@ test('acceptance 8: after 2 minutes in the background the prompt comes before an
   await app.tap('Yes, lock it', 'radio');
   await answerPrompt(app, 'Succeed');
   await app.tap('Get started');
+  await app.tap('Finish');
   await app.addPerson('Ana Reis', { 'Next visit': '2027-01-12' });
 
   await app.callDevControl('simulateBackground', 120_000);
@@ -135,6 +136,7 @@ test('the app switcher shows an opaque cover with the lock off', async ({ app, p
   expect((await app.callDevControl('getState')).events).toContain('App switcher protection on');
   const expectedScreenshot = await captureCover();
   await app.tap('Get started');
+  await app.tap('Finish');
   await app.addPerson('Ana Reis', { 'Next visit': '2027-01-12' });
   await app.tap('Record a visit: Ana Reis');
   expect((await captureCover()).equals(expectedScreenshot)).toBe(true);

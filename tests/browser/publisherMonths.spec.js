@@ -13,8 +13,9 @@ test('a new publisher logs, sends and corrects three months across a year end', 
   }
 
   await app.open({ currentTime: '2026-11-10T10:00' });
-  await app.tap('Goals', 'switch');
   await app.tap('Get started');
+  await app.tap('Goals', 'switch');
+  await app.tap('Finish');
   await app.tap('Log activity');
   await app.fillFields({ Hours: 1, Minutes: 40 });
   await app.tap('Choose people');

@@ -28,6 +28,7 @@ test('"Delete all data" asks first, returns to Onboarding without a restart, and
   await app.tap('Delete everything');
   await answerPrompt(app, 'Succeed');
   await app.tap('Get started');
+  await app.tap('Finish');
   await app.expectValues({ Hours: '0 h' });
   await app.tap('Settings');
   await expect(app.getControl('App lock', 'switch')).not.toBeChecked();
@@ -58,5 +59,6 @@ test('recovery screens erase nothing until the user confirms "Start empty"', asy
   await app.tap(/^Start empty/);
   await app.tap('Delete everything');
   await app.tap('Get started');
+  await app.tap('Finish');
   await app.expectValues({ Hours: '0 h' });
 });

@@ -25,6 +25,7 @@ test('index.ts registers an app that starts on the native platform and saves an 
 
   render(<Root />);
   await pressControl('Get started');
+  await pressControl('Finish');
   await pressControl('Log activity');
   await userEvent.paste(await screen.findByLabelText('Minutes'), '90');
   await pressControl('Save');

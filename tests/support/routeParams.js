@@ -65,6 +65,7 @@ export async function selectRouteParams(database) {
     NewTerritory: undefined,
     NewVisit: { returnVisitId },
     NewWitnessPoint: undefined,
+    OnboardingSetup: undefined,
     PasteReports: { month },
     Privacy: undefined,
     RecordCardExport: undefined,

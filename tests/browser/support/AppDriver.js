@@ -41,9 +41,10 @@ export class AppDriver {
   /** Opens a fresh install and completes onboarding. */
   async onboard({ mode = 'Simple', role = 'Publisher', ...options } = {}) {
     await this.open(options);
+    await this.tap('Get started');
     await this.tap(role, 'radio');
     await this.tap(mode, 'radio');
-    await this.tap('Get started');
+    await this.tap('Finish');
     await expect(this.getControl('Activity', 'tab')).toBeVisible();
   }
 
