@@ -47,6 +47,8 @@ export function isUnknownWord(text = ''): boolean {
 }
 
 export function listWords(text: string): string[] {
+  // Most names are plain words, and the tokenizer would otherwise run once per member of the roster.
+  if (/^[A-Z][a-z]{2,}( [A-Z][a-z]+)*$/.test(text)) return text.toLowerCase().split(' ');
   return tokenize(text)
     .map((token) => token.text)
     .filter((word) => !isPunctuation(word));
