@@ -13,17 +13,28 @@ export function BackupScreen() {
   const statusQuery = useBackupStatus();
   const user = useAccountUser().data;
   const isOnline = useIsOnline();
+  const openFileBackup = () => navigation.navigate('NewBackup', { destination: 'file' });
   return (
     <Screen
       title={t('backup.title')}
       footer={
-        user && (
+        user ? (
           <Button
             icon="cloud-upload"
             label={t('backup.create.submit')}
             isDisabled={!isOnline}
             onPress={() => navigation.navigate('NewBackup', { destination: 'account' })}
           />
+        ) : (
+          // On a small screen, the sign-in card pushes the file section out of view.
+          user === null && (
+            <Button
+              variant="secondary"
+              icon="document-lock"
+              label={t('backup.file.submit')}
+              onPress={openFileBackup}
+            />
+          )
         )
       }
     >
@@ -35,7 +46,7 @@ export function BackupScreen() {
           icon="document-lock"
           title={t('backup.file.save')}
           subtitle={t('backup.file.saveHint')}
-          onPress={() => navigation.navigate('NewBackup', { destination: 'file' })}
+          onPress={openFileBackup}
         />
         <RestoreFileRow />
       </ListCard>

@@ -57,6 +57,7 @@ export const backup = {
   },
   file: {
     section: 'In a file',
+    submit: 'Back up without an account',
     save: 'Save a backup file',
     saveHint: 'Keep it wherever you like. No account or internet needed',
     restore: 'Restore from a file',
