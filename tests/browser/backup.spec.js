@@ -4,6 +4,7 @@ import {
   openBackupFile,
   openBackupScreen,
   PASSPHRASE,
+  reduceKeyDerivationCost,
   saveBackupFile,
   signIn,
   submitPassphrase,
@@ -76,6 +77,7 @@ test('acceptance 10: a wrong passphrase changes nothing, and neither do server f
 }) => {
   const { email, password } = await connectEmulators(app);
   const updateState = (changes) => app.callDevControl('updateState', changes);
+  await reduceKeyDerivationCost(app);
   await app.onboard();
   await openBackupScreen(app);
   await app.tap('Create an account');
@@ -122,9 +124,19 @@ test('acceptance 10: a wrong passphrase changes nothing, and neither do server f
   await app.tap(/^Restore the backup from/);
   await submitPassphrase(app, password);
   await expect(app.getText('Cannot decrypt')).toBeVisible();
-  await app.tap('Back');
 
+  // The stored session causes no request until Backup opens.
+  const externalUrls = [];
+  app.page.on('request', (request) => {
+    const url = request.url();
+    if (url.startsWith('http') && !url.startsWith(app.baseUrl)) externalUrls.push(url);
+  });
+  await app.page.reload();
+  await app.expectValues({ Hours: '3 h' });
+  expect(externalUrls).toEqual([]);
+  await openBackupScreen(app);
   await app.tap(/^Delete the backup from/);
+  expect(externalUrls).not.toEqual([]);
   await app.tap('Delete');
   await expect(app.getText('No backups in this account yet.')).toBeVisible();
   await app.tap('Delete account');
@@ -146,13 +158,14 @@ test('the Home card leads to an offline file backup, which restores records, the
   const readTheme = () =>
     page.evaluate(() => JSON.parse(localStorage['preferences:sheaf.preferences']).theme);
   const countReminders = async () => (await app.callDevControl('getState')).scheduledNotifications.length;
+  await reduceKeyDerivationCost(app);
   await app.onboard({ theme: 'sepia', devState: { isOnline: false } });
   await app.logEntry({ Hours: 2 });
   const reminderCard = app.getControl(/^Keep your records safe/);
   await expect(reminderCard).toBeHidden();
   await app.callDevControl('setClock', '2027-01-22T10:00');
   await reminderCard.click();
-  await app.tap(/^Save a backup file/);
+  await app.tap('Back up without an account');
   await fillNewPassphrase(app);
   await app.tap('Encrypt and save');
   await app.tap('Not yet');
@@ -200,6 +213,7 @@ async function expectRefusalWithoutSpace(app) {
 }
 
 test('every recovery screen that can replace the data restores a backup', async ({ app, page }) => {
+  await reduceKeyDerivationCost(app);
   await app.onboard();
   await app.logEntry({ Hours: 2 });
   await openBackupScreen(app);

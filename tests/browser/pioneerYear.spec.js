@@ -1,4 +1,4 @@
-import { openBackupFile, saveBackupFile } from './support/backup';
+import { openBackupFile, reduceKeyDerivationCost, saveBackupFile } from './support/backup';
 import { expect, test } from './support/fixtures';
 
 test('a regular pioneer completes a service year, and moves to a new phone by backup', async ({ app }) => {
@@ -19,6 +19,7 @@ test('a regular pioneer completes a service year, and moves to a new phone by ba
     await app.tap('Back');
   }
 
+  await reduceKeyDerivationCost(app);
   await app.onboard({ role: 'Regular pioneer', currentTime: '2026-09-01T09:00' });
   await app.tap('Goals', 'tab');
   await app.tap('Add: 600 hours a service year');

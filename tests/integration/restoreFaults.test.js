@@ -53,7 +53,8 @@ function observePlatform(platform, onOperation) {
 }
 
 function copyInstallation({ rootDirectory, device, platform }) {
-  const copy = createTestPlatform({ configurePlatform: disableFsync });
+  const copy = createTestPlatform();
+  disableFsync(copy.platform);
   cpSync(rootDirectory, copy.rootDirectory, { recursive: true });
   for (const [key, value] of device.secrets) copy.device.secrets.set(key, value);
   copy.platform.cryptography = platform.cryptography;

@@ -38,7 +38,9 @@ export function addImage(context, bytes) {
 
 /** Returns a context that uses `deriveTestKey`. With `label`, a person, an entry and an image contain that text. */
 export async function createBackupContext(label) {
-  const context = await createTestContext({ configurePlatform: disableFsync });
+  const context = await createTestContext();
+  await sql`PRAGMA synchronous = OFF`.execute(context.database);
+  disableFsync(context.platform);
   context.platform.cryptography.deriveKey = async (...args) => deriveTestKey(...args);
   if (label) {
     await saveReturnVisit(context, { label });

@@ -12,12 +12,11 @@ afterEach(async () => {
 });
 
 /** Returns `{ platform, device, rootDirectory }` on a temporary directory. `currentTime` is local. */
-export function createTestPlatform({ currentTime = '2027-01-15T10:00', configurePlatform } = {}) {
+export function createTestPlatform({ currentTime = '2027-01-15T10:00' } = {}) {
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'sheaf-test-'));
   cleanupTasks.push(() => rmSync(rootDirectory, { recursive: true, force: true }));
   const { platform, device } = createNodePlatform(rootDirectory);
   device.currentTime = new Date(currentTime);
-  configurePlatform?.(platform);
   return { platform, device, rootDirectory };
 }
 

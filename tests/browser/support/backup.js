@@ -3,6 +3,19 @@ export const PASSPHRASE = 'barley-harvest-passphrase';
 export const fillNewPassphrase = (app, confirmation = PASSPHRASE) =>
   app.fillFields({ 'Backup passphrase': PASSPHRASE, 'Repeat the passphrase': confirmation });
 
+/** Runs in the page. */
+function overrideIterationCount() {
+  if (!isSecureContext) return;
+  const deriveBits = crypto.subtle.deriveBits.bind(crypto.subtle);
+  crypto.subtle.deriveBits = (algorithm, ...args) => deriveBits({ ...algorithm, iterations: 1 }, ...args);
+}
+
+/** Runs PBKDF2 with one iteration, also after a reload. The key still depends on the passphrase and salt. */
+export async function reduceKeyDerivationCost({ page }) {
+  await page.addInitScript(overrideIterationCount);
+  await page.evaluate(overrideIterationCount);
+}
+
 /** Starts on any tab. */
 export async function openBackupScreen(app) {
   await app.tap('Settings');

@@ -1,6 +1,12 @@
 import { readFileSync } from 'node:fs';
 
-import { chooseBackupFile, fillNewPassphrase, openBackupScreen, submitPassphrase } from '../support/backup';
+import {
+  chooseBackupFile,
+  fillNewPassphrase,
+  openBackupScreen,
+  reduceKeyDerivationCost,
+  submitPassphrase,
+} from '../support/backup';
 
 /** Runs in the page. A scripted account lets the tour run without the emulators. */
 function installScriptedAccount() {
@@ -34,6 +40,7 @@ async function walkSignedOutScreens({ app, captureScreen }) {
 
 async function walkSignedInScreens({ app, page, captureScreen }) {
   await page.evaluate(installScriptedAccount);
+  await reduceKeyDerivationCost(app);
   await app.tap(/^Keep your records safe/);
   await app.tap('Back up now');
   await captureScreen('passphrase');
