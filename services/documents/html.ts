@@ -1,6 +1,6 @@
 import { THEMES_BY_NAME } from '@/constants/theme';
 
-import { type CellValue, isNumericColumn, type Table } from './table';
+import type { CellValue, Table } from './workbook';
 
 /** Markup in which all text is already escaped. */
 export interface Html {
@@ -22,9 +22,10 @@ export function buildHtml(strings: TemplateStringsArray, ...values: HtmlValue[])
 }
 
 /** Columns that contain a number are aligned right. */
-export function buildHtmlTable(table: Table): Html {
-  const { header, rows } = table;
-  const classNames = header.map((_, index) => (isNumericColumn(table, index) ? 'number' : ''));
+export function buildHtmlTable({ header, rows }: Table): Html {
+  const classNames = header.map((_, index) =>
+    rows.some((row) => typeof row[index] === 'number') ? 'number' : '',
+  );
   const headerCells = header.map((label, index) => buildHtml`<th class="${classNames[index]}">${label}</th>`);
   const bodyRows = rows.map(
     (row) =>

@@ -1,61 +1,74 @@
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import writeExcelFile from 'write-excel-file/universal-single-thread';
 
 import { calculateSum } from '@/utils/calculateSum';
 
-import type { Table } from './table';
-import { buildPackageParts, generateSharedStringsXml, getWorksheetPath } from './workbookXml';
-import { generateWorksheetXml } from './worksheetXml';
+const MIN_COLUMN_WIDTH = 10;
+const MAX_COLUMN_WIDTH = 50;
+// In points. The maximum is Excel's.
+const LINE_HEIGHT = 15;
+const MAX_ROW_HEIGHT = 409;
 
-export type { CellValue, Table } from './table';
+export type CellValue = string | number | null;
 
-/** The number of XML characters that are generated and compressed between two turns of the event loop. */
-const CHUNK_LENGTH = 128 * 1024;
+export interface Table {
+  header: string[];
+  rows: CellValue[][];
+}
 
 export interface Worksheet extends Table {
   /** From the text catalogue, never users' text: Excel allows 31 characters and no `[]:*?/\`. */
   name: string;
 }
 
-async function addXmlEntry(zip: Zip, path: string, fragments: Iterable<string>): Promise<void> {
-  const entry = new ZipDeflate(path, { level: 1 });
-  zip.add(entry);
-  let chunk = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
-  for (const fragment of fragments) {
-    chunk += fragment;
-    if (chunk.length < CHUNK_LENGTH) continue;
-    entry.push(strToU8(chunk));
-    chunk = '';
-    await new Promise((resolve) => setTimeout(resolve, 0));
-  }
-  entry.push(strToU8(chunk), true);
+/** An upper estimate: wrapping at word boundaries leaves part of each line empty. */
+function estimateLineCount(text: string): number {
+  return calculateSum(text.split('\n').map((line) => Math.ceil(line.length / (MAX_COLUMN_WIDTH * 0.9)) || 1));
 }
 
-function concatenateBytes(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(calculateSum(chunks.map((chunk) => chunk.length)));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
+/** The explicit type keeps text such as `=1+1` from becoming a formula. */
+function toCell(value: CellValue) {
+  if (value === null || value === '') return null;
+  if (typeof value === 'number')
+    return { value, type: Number, align: 'center', alignVertical: 'top' } as const;
+  // Excel reads `_xHHHH_` as an escaped character, and the library does not escape it.
+  const escapedValue = value.replace(/_(?=x[\da-fA-F]{4}_)/g, '_x005F_');
+  const cell = { value: escapedValue, type: String, format: '@', alignVertical: 'top' } as const;
+  if (value.length <= MAX_COLUMN_WIDTH && !value.includes('\n')) return cell;
+  // LibreOffice does not fit the row to wrapped text by itself.
+  return { ...cell, wrap: true, height: Math.min(MAX_ROW_HEIGHT, estimateLineCount(value) * LINE_HEIGHT) };
 }
 
-/**
- * Returns the bytes of an .xlsx file. The XML is streamed into the ZIP, so that a long export neither blocks
- * the JavaScript thread, which also draws the lock, nor holds the uncompressed document in memory.
- */
+function toHeaderCell({ header, rows }: Table, columnIndex: number) {
+  const isNumeric = rows.some((row) => typeof row[columnIndex] === 'number');
+  return {
+    value: header[columnIndex],
+    type: String,
+    fontWeight: 'bold',
+    align: isNumeric ? 'center' : 'left',
+  } as const;
+}
+
+function measureColumn({ header, rows }: Table, columnIndex: number): number {
+  const maxLength = rows.reduce(
+    (length, row) => Math.max(length, String(row[columnIndex] ?? '').length),
+    header[columnIndex].length,
+  );
+  return Math.min(MAX_COLUMN_WIDTH, Math.max(MIN_COLUMN_WIDTH, maxLength + 3));
+}
+
+/** Returns the bytes of an .xlsx file. */
 export async function buildWorkbook(worksheets: Worksheet[]): Promise<Uint8Array> {
-  const chunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    chunks.push(chunk);
-  });
-  for (const [path, xml] of Object.entries(buildPackageParts(worksheets.map(({ name }) => name))))
-    await addXmlEntry(zip, path, [xml]);
-  const stringIndexes = new Map<string, number>();
-  for (const [index, worksheet] of worksheets.entries())
-    await addXmlEntry(zip, `xl/${getWorksheetPath(index)}`, generateWorksheetXml(worksheet, stringIndexes));
-  await addXmlEntry(zip, 'xl/sharedStrings.xml', generateSharedStringsXml(stringIndexes.keys()));
-  zip.end();
-  return concatenateBytes(chunks);
+  const sheets = worksheets.map((worksheet) => ({
+    sheet: worksheet.name,
+    stickyRowsCount: 1,
+    orientation: 'landscape' as const,
+    columns: worksheet.header.map((_, columnIndex) => ({ width: measureColumn(worksheet, columnIndex) })),
+    data: [
+      worksheet.header.map((_, columnIndex) => toHeaderCell(worksheet, columnIndex)),
+      ...worksheet.rows.map((row) => row.map(toCell)),
+    ],
+  }));
+  return new Uint8Array(
+    await writeExcelFile(sheets, { fontFamily: 'Calibri', fontSize: 11 }).toArrayBuffer(),
+  );
 }
