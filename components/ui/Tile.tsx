@@ -27,7 +27,7 @@ export function Tile({ icon, label, value, tone = 'accent', onPress }: TileProps
           <AppText variant="title">{value}</AppText>
           <Icon name={icon} size={20} color={tone} />
         </Row>
-        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.15}>
+        <AppText variant="caption" color="secondaryText" style={styles.label}>
           {label}
         </AppText>
       </Card>
@@ -43,5 +43,7 @@ export function Tile({ icon, label, value, tone = 'accent', onPress }: TileProps
 const styles = StyleSheet.create({
   cell: { flex: 1 },
   card: { flexGrow: 1, gap: 0, paddingVertical: SPACING.md, paddingHorizontal: SPACING.sm },
+  // At the largest text size, a long word needs the card's right padding too.
+  label: { marginRight: -SPACING.sm },
   figure: { justifyContent: 'space-between' },
 });
