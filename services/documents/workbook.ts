@@ -30,9 +30,7 @@ function toCell(value: CellValue) {
   if (value === null || value === '') return null;
   if (typeof value === 'number')
     return { value, type: Number, align: 'center', alignVertical: 'top' } as const;
-  // Excel reads `_xHHHH_` as an escaped character, and the library does not escape it.
-  const escapedValue = value.replace(/_(?=x[\da-fA-F]{4}_)/g, '_x005F_');
-  const cell = { value: escapedValue, type: String, format: '@', alignVertical: 'top' } as const;
+  const cell = { value, type: String, format: '@', alignVertical: 'top' } as const;
   if (value.length <= MAX_COLUMN_WIDTH && !value.includes('\n')) return cell;
   // LibreOffice does not fit the row to wrapped text by itself.
   return { ...cell, wrap: true, height: Math.min(MAX_ROW_HEIGHT, estimateLineCount(value) * LINE_HEIGHT) };
