@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import type { ByteSource, FileStore } from '@/platform/files';
 
-export async function openByteSource(absolutePath: string): Promise<ByteSource> {
+async function openByteSource(absolutePath: string): Promise<ByteSource> {
   const sizeBytes = (await stat(absolutePath)).size;
   return {
     sizeBytes,

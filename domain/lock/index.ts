@@ -1,4 +1,4 @@
-export const LOCK_TIMEOUT_MS = 60_000;
+const LOCK_TIMEOUT_MS = 60_000;
 
 export interface ClockReading {
   wallMs: number;
