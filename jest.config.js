@@ -38,6 +38,8 @@ function createPhoneProject(system) {
 }
 
 module.exports = {
+  // The default leaves a core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 
 /** Keeps the Expo CLI from contacting Expo's servers, prompting, or opening a browser. */
 export const EXPO_ENVIRONMENT = {
@@ -11,9 +12,13 @@ export const EXPO_ENVIRONMENT = {
 
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 
-export function runExpo(args: string[], stdout: 'inherit' | 'ignore' = 'inherit'): void {
-  execFileSync(process.execPath, [EXPO_CLI_PATH, ...args], {
-    env: EXPO_ENVIRONMENT,
-    stdio: ['inherit', stdout, 'inherit'],
-  });
+export function exportBundles(args: string[], stdout: 'inherit' | 'ignore' = 'inherit'): void {
+  execFileSync(
+    process.execPath,
+    [EXPO_CLI_PATH, 'export', ...args, '--max-workers', String(availableParallelism())],
+    {
+      env: EXPO_ENVIRONMENT,
+      stdio: ['inherit', stdout, 'inherit'],
+    },
+  );
 }

@@ -1,11 +1,11 @@
 import { createServer, type Server } from 'node:http';
 import sirv from 'sirv';
 
-import { runExpo } from './expoCli';
+import { exportBundles } from './expoCli';
 
 /** Writes a production build of the dev entry to `dev/dist`. */
 export function buildWeb(stdout?: 'ignore'): void {
-  runExpo(['export', 'dev', '--platform', 'web'], stdout);
+  exportBundles(['dev', '--platform', 'web'], stdout);
 }
 
 /** Port 0 selects a free port. */

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { BIBLE_DATABASE_NAME } from '@/constants/bible';
-import { runExpo } from '@/dev/expoCli';
+import { exportBundles } from '@/dev/expoCli';
 
 const OUTPUT_DIRECTORY = '.cache/bundles';
 // The Hermes compiler has no build for Linux on Arm.
@@ -32,8 +32,7 @@ function checkBibleText(system: string, bundlePath: string): void {
     throw new Error(`The ${system} assets do not include ${BIBLE_DATABASE_NAME}`);
 }
 
-runExpo([
-  'export',
+exportBundles([
   '--platform',
   'android',
   '--platform',
