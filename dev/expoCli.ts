@@ -15,7 +15,7 @@ export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 export function exportBundles(args: string[], stdout: 'inherit' | 'ignore' = 'inherit'): void {
   execFileSync(
     process.execPath,
-    [EXPO_CLI_PATH, 'export', ...args, '--max-workers', String(availableParallelism())],
+    [EXPO_CLI_PATH, 'export', '--max-workers', String(availableParallelism()), ...args],
     {
       env: EXPO_ENVIRONMENT,
       stdio: ['inherit', stdout, 'inherit'],

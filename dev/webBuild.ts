@@ -5,7 +5,7 @@ import { exportBundles } from './expoCli';
 
 /** Writes a production build of the dev entry to `dev/dist`. */
 export function buildWeb(stdout?: 'ignore'): void {
-  exportBundles(['dev', '--platform', 'web'], stdout);
+  exportBundles(['--platform', 'web', 'dev'], stdout);
 }
 
 /** Port 0 selects a free port. */
