@@ -16,6 +16,8 @@ import { usePlatform, useRequiredContext } from '@/hooks/core';
 import { useIsLocked } from '@/hooks/lock';
 import { useTheme } from '@/hooks/preferences';
 
+import { useDoubleTapGuard } from './useDoubleTapGuard';
+
 const OverlayCountContext = createContext<[number, Dispatch<SetStateAction<number>>] | null>(null);
 
 export function useIsOverlayOpen(): boolean {
@@ -65,6 +67,8 @@ export function Overlay({ onDismiss, children }: PropsWithChildren<{ onDismiss()
   const { backButton } = usePlatform();
   const isLocked = useIsLocked();
   const navigation = use(NavigationContext);
+  // The second press of a double tap on the opening control lands on the backdrop.
+  const { isGuardActive } = useDoubleTapGuard({ isInitiallyActive: true });
   const isVisible = useIsScreenFocused();
 
   useEffect(() => {
@@ -85,7 +89,7 @@ export function Overlay({ onDismiss, children }: PropsWithChildren<{ onDismiss()
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onDismiss}
+          onPress={() => isGuardActive || onDismiss()}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
         />
         <NavigationContext value={navigation}>{children}</NavigationContext>

@@ -6,8 +6,8 @@ const GUARD_DURATION_MS = 400;
  * For an action that moves another control under the finger. Disable that control while `isGuardActive`,
  * so that the second press of a double tap does not activate it.
  */
-export function useDoubleTapGuard() {
-  const [isGuardActive, setIsGuardActive] = useState(false);
+export function useDoubleTapGuard({ isInitiallyActive = false } = {}) {
+  const [isGuardActive, setIsGuardActive] = useState(isInitiallyActive);
 
   useEffect(() => {
     if (!isGuardActive) return;

@@ -66,7 +66,7 @@ test('an entry is edited and deleted from the month list', async ({ app }) => {
   await app.tap('Credit time', 'radio');
   await app.saveForm();
   await app.tap(/^Today Credit time/);
-  await app.tap('Delete entry');
+  await app.getControl('Delete entry').dblclick({ delay: 40 });
   await app.tap('Delete');
   await expect(app.getText('No entries in this month')).toBeVisible();
 });
