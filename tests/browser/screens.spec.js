@@ -1,4 +1,4 @@
-// Walks every screen, empty and full, and audits each with axe. With SHEAF_SCREENSHOT_DIRECTORY set, it
+// Walks every screen and audits each with axe. With SHEAF_SCREENSHOT_DIRECTORY set, it
 // also saves screenshots. SHEAF_VARIANTS selects `<data>-<theme>-<layout>` combinations.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
@@ -12,7 +12,8 @@ const LAYOUTS = {
   small: { viewport: { width: 360, height: 640 }, textScale: 1.3 },
   tablet: { viewport: { width: 820, height: 1180 }, textScale: 1 },
 };
-const VARIANTS = (process.env.SHEAF_VARIANTS ?? 'empty-light-phone,full-dark-phone').split(',');
+/** These reach further screens on a fresh install, so by default they also run empty. */
+const EMPTY_TOUR_NAMES = ['backup', 'goals', 'reminders', 'storage', 'territories', 'witnessing'];
 const SCREENSHOT_DIRECTORY = process.env.SHEAF_SCREENSHOT_DIRECTORY;
 const TOUR_DIRECTORY = path.join(__dirname, 'tours');
 
@@ -35,7 +36,12 @@ for (const fileName of readdirSync(TOUR_DIRECTORY)) {
   const { walkScreens } = require(path.join(TOUR_DIRECTORY, fileName));
   const tourName = path.parse(fileName).name;
 
-  for (const variant of VARIANTS) {
+  const defaultVariants = [
+    'full-dark-phone',
+    ...(EMPTY_TOUR_NAMES.includes(tourName) ? ['empty-light-phone'] : []),
+  ];
+
+  for (const variant of process.env.SHEAF_VARIANTS?.split(',') ?? defaultVariants) {
     const [data, theme, layoutName] = variant.split('-');
 
     test(`screens: ${tourName} ${variant}`, async ({ app, page }) => {
