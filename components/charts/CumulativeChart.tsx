@@ -1,7 +1,8 @@
 import { G } from 'react-native-svg';
-import { VictoryArea, VictoryLine, VictoryScatter } from 'victory-native';
+import { Area, Curve, Point, VictoryArea, VictoryLine, VictoryScatter } from 'victory-native';
 
 import { ChartFrame, type ChartFrameProps, type ChartSeries, type ValueFormat } from './ChartFrame';
+import { MarkPath } from './MarkPath';
 import { DASH_PATTERNS } from './ChartLegend';
 import { useChartColors } from './useChartColors';
 
@@ -66,12 +67,14 @@ export function CumulativeChart({
         return (
           <>
             <VictoryArea
+              dataComponent={<Area pathComponent={<MarkPath />} />}
               {...markProps}
               data={[ORIGIN, ...actualPoints]}
               style={{ data: { fill: color, fillOpacity: 0.14, stroke: 'none' } }}
             />
             {pace && (
               <VictoryLine
+                dataComponent={<Curve pathComponent={<MarkPath />} />}
                 {...markProps}
                 data={[
                   { x: pace.startPosition, y: 0 },
@@ -84,14 +87,21 @@ export function CumulativeChart({
             )}
             {forecast && (
               <VictoryLine
+                dataComponent={<Curve pathComponent={<MarkPath />} />}
                 {...markProps}
                 data={[actualPoints[lastIndex], ...forecastPoints.slice(lastIndex)]}
                 style={{ data: { ...lineStyle, strokeDasharray: DASH_PATTERNS.dotted } }}
               />
             )}
-            <VictoryLine {...markProps} data={[ORIGIN, ...actualPoints]} style={{ data: lineStyle }} />
+            <VictoryLine
+              dataComponent={<Curve pathComponent={<MarkPath />} />}
+              {...markProps}
+              data={[ORIGIN, ...actualPoints]}
+              style={{ data: lineStyle }}
+            />
             {selectedPoint && (
               <VictoryScatter
+                dataComponent={<Point pathComponent={<MarkPath />} />}
                 {...markProps}
                 data={[selectedPoint]}
                 size={5}

@@ -1,9 +1,10 @@
 import { G } from 'react-native-svg';
-import { VictoryBar, VictoryLine } from 'victory-native';
+import { Bar, Curve, VictoryBar, VictoryLine } from 'victory-native';
 
 import { formatMonth, type Month } from '@/domain/dates';
 
 import { ChartFrame, type ChartSeries, type ValueFormat } from './ChartFrame';
+import { MarkPath } from './MarkPath';
 import { DASH_PATTERNS } from './ChartLegend';
 import { formatMonthAxisLabel } from './monthAxis';
 import { useChartColors } from './useChartColors';
@@ -60,6 +61,7 @@ export function MonthBarChart({
             .filter(({ y }) => y);
           return data.length === 0 ? null : (
             <VictoryBar
+              dataComponent={<Bar pathComponent={<MarkPath />} />}
               key={fill}
               {...plotProps}
               data={data}
@@ -85,6 +87,7 @@ export function MonthBarChart({
             {layers.reverse()}
             {target && (
               <VictoryLine
+                dataComponent={<Curve pathComponent={<MarkPath />} />}
                 {...plotProps}
                 groupComponent={<G />}
                 data={target.values.flatMap((y, index) => [
