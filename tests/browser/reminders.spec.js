@@ -86,7 +86,9 @@ test('a notification tapped while locked shows the lock first, also at a cold st
     await expect(getNotification(app)).toHaveText(/^Return visit\sYou planned a visit for 0?9:00\.$/);
     await getNotification(app).click();
     await expect(app.getControl('Sheaf is locked', 'heading')).toBeVisible();
-    await expect(app.getText(/Ana Reis|Mei Chen/)).toHaveCount(0);
+    // The last screen stays mounted under the lock, transparent, so a text locator would still match it.
+    expect(await page.locator('body').ariaSnapshot()).not.toMatch(/Ana Reis|Mei Chen/);
+    await expect(page.getByText('Visit history')).toHaveCount(0);
 
     await app.tap('Unlock');
     await answerPrompt(app, 'Succeed');
