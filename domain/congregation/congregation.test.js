@@ -173,6 +173,16 @@ describe('buildRecordCard', () => {
     });
   });
 
+  test('one month as an auxiliary pioneer does not change the role of an earlier missing month', () => {
+    const reports = [createReport('a', '2026-10', { role: 'auxiliary_pioneer', hours: 30 })];
+    const { entries } = buildRecordCard(createMember('a'), reports, '2026-09');
+    expect(entries.slice(0, 3).map((entry) => entry.role)).toEqual([
+      'publisher',
+      'auxiliary_pioneer',
+      'publisher',
+    ]);
+  });
+
   test('a publisher has no target', () => {
     expect(buildRecordCard(createMember('a'), [], '2026-09').pioneerProgress).toBeNull();
   });

@@ -56,7 +56,13 @@ function calculatePioneerProgress(member: Member, entries: ReportEntry[]): Pione
   };
 }
 
-/** `reports` are the member's own. A month without one takes the role of the next report, then the member's. */
+/** Returns the role of a month without a report. One month as an auxiliary pioneer implies no earlier one. */
+function inferRole(member: Member, nextReport?: MemberReport | null): Role {
+  const role = nextReport?.role ?? member.role;
+  return role === 'auxiliary_pioneer' && role !== member.role ? 'publisher' : role;
+}
+
+/** `reports` are the member's own. */
 export function buildRecordCard(
   member: Member,
   reports: readonly MemberReport[],
@@ -67,7 +73,7 @@ export function buildRecordCard(
   const entries = months.map((month, index) => ({
     memberId: member.id,
     month,
-    role: monthlyReports.slice(index).find(Boolean)?.role ?? member.role,
+    role: monthlyReports[index]?.role ?? inferRole(member, monthlyReports.slice(index).find(Boolean)),
     report: monthlyReports[index],
   }));
   return {
