@@ -1,4 +1,9 @@
-import { countActivePublishers, countMembers, type MemberWithStatus } from '@/db/congregation';
+import {
+  countActivePublishers,
+  countMembers,
+  type MemberWithStatus,
+  selectClosedSummaries,
+} from '@/db/congregation';
 import { addMonths, type Month } from '@/domain/dates';
 import type { ServiceContext } from '@/services/context';
 
@@ -11,6 +16,7 @@ export interface CongregationDashboard {
   progress: CollectionProgress;
   currentMemberCount: number;
   archivedMemberCount: number;
+  /** Equals the summary's figure, which is the stored one once the month is closed. */
   activePublisherCount: number;
   /** The month before the reporting month, if it has reports and is still open. */
   overdueMonth: Month | null;
@@ -24,10 +30,12 @@ export async function getCongregationDashboard(
 ): Promise<CongregationDashboard> {
   const previous = await getCollectionProgress(context, addMonths(month, -1));
   const isOverdue = previous.receivedCount > 0 && previous.nextOpenMonth === previous.month;
+  const closed = (await selectClosedSummaries(context.database, [month])).at(0);
   return {
     ...(await countMembers(context.database)),
     progress: await getCollectionProgress(context, month),
-    activePublisherCount: await countActivePublishers(context.database, month),
+    activePublisherCount:
+      closed?.figures.activePublisherCount ?? (await countActivePublishers(context.database, month)),
     overdueMonth: isOverdue ? previous.month : null,
     notRegularMembers: await listMembersWithStatus(
       context,

@@ -17,6 +17,7 @@ import {
   addMembers,
   closeMonth,
   eraseMember,
+  getCongregationDashboard,
   getCongregationSummary,
   getFiguresAfterErasure,
   getMemberRecord,
@@ -64,6 +65,7 @@ test('late reports count in the next open month, and stay there after reopening'
   await recordShared(memberIds, '2026-10');
 
   expect(await getReportCount('2026-09')).toBe(117);
+  expect((await getCongregationDashboard(context, '2026-09')).activePublisherCount).toBe(117);
   expect(await getFigures('2026-10')).toMatchObject({
     totals: { reportCount: 123 },
     activePublisherCount: 120,
