@@ -5,6 +5,7 @@ import { t } from '@/constants/text';
 import { formatDay, formatMonth, toDay } from '@/domain/dates';
 import { useCloseMonth } from '@/hooks/congregation';
 import type { CongregationSummary } from '@/services/congregation';
+import { joinDetails } from '@/utils/text';
 
 import { useErasureWarning } from './useErasureWarning';
 
@@ -14,7 +15,7 @@ export function SummaryStatus({ summary }: { summary: CongregationSummary }) {
   const runAction = useActionRunner();
   const confirm = useConfirm();
   const getErasureWarning = useErasureWarning(summary);
-  const { month, figures, closedAt, correctedTotals } = summary;
+  const { month, figures, closedAt, correctedTotals, reportsWithoutHours } = summary;
 
   async function updateTotals() {
     const message = await getErasureWarning();
@@ -50,15 +51,23 @@ export function SummaryStatus({ summary }: { summary: CongregationSummary }) {
         message={t('congregation.summary.closedOn', { day: formatDay(toDay(new Date(closedAt))) })}
       />
     );
-  if (figures.missingHoursCount === 0) return null;
+  if (reportsWithoutHours.length === 0) return null;
+  const reportLines = reportsWithoutHours.map((report) =>
+    joinDetails([report.displayName, report.month !== month && formatMonth(report.month, 'monthName')]),
+  );
   return (
     <Banner
       tone="warning"
-      message={t('congregation.summary.missingHours', { count: figures.missingHoursCount })}
+      title={t('congregation.summary.missingHours', { count: figures.missingHoursCount })}
+      message={joinDetails([...reportLines, figures.missingHoursCount > reportLines.length && '…'], '\n')}
       actions={[
         {
           label: t('congregation.summary.checkReports'),
-          onPress: () => navigation.navigate('ReportCollection', { month, status: 'received' }),
+          onPress: () =>
+            navigation.navigate('ReportCollection', {
+              month: reportsWithoutHours[0].month,
+              status: 'received',
+            }),
         },
       ]}
     />

@@ -74,3 +74,26 @@ export async function selectLateReports(database: Database, month: Month): Promi
     .execute();
   return rows.map((row) => ({ ...row, participated: row.participated === 1 }));
 }
+
+/** Returns the first `limit` of the reports in the `missingHoursCount` of `month`, oldest first. */
+export function selectReportsWithoutHours(database: Database, month: Month, limit: number) {
+  return (
+    database
+      .selectFrom('memberReports')
+      .innerJoin('members', 'id', 'memberId')
+      .select(['displayName', 'month'])
+      // `countedMonth` has no full index, so this condition keeps the query from scanning the history.
+      .where(
+        sql<boolean>`month IN (SELECT ${month} UNION
+        SELECT month FROM memberReports WHERE countedMonth = ${month} AND countedMonth > month)`,
+      )
+      .where('countedMonth', '=', month)
+      .where('memberReports.role', 'in', ['auxiliary_pioneer', 'regular_pioneer'])
+      .where('participated', '=', 1)
+      .where('hours', 'is', null)
+      .orderBy('month')
+      .orderBy('searchText')
+      .limit(limit)
+      .execute()
+  );
+}

@@ -91,6 +91,25 @@ test('late reports count in the next open month, and stay there after reopening'
   ]);
 });
 
+test('reportsWithoutHours gives the member and month of each report in missingHoursCount', async () => {
+  const memberIds = await addRoster(4, { role: 'regular_pioneer' });
+  await recordShared([memberIds[0]], '2026-09');
+  await closeMonth(context, '2026-09');
+  await recordShared([memberIds[1]], '2026-09');
+  const fieldsByMember = [{}, { hours: 0 }, { participated: false }, { role: 'special_pioneer' }];
+  await recordReports(
+    context,
+    memberIds.map((memberId, index) => ({ memberId, month: '2026-10', ...fieldsByMember[index] })),
+  );
+  expect(await getCongregationSummary(context, '2026-10')).toMatchObject({
+    figures: { missingHoursCount: 2 },
+    reportsWithoutHours: [
+      { displayName: 'Member 1', month: '2026-09' },
+      { displayName: 'Member 0', month: '2026-10' },
+    ],
+  });
+});
+
 test('closing counts a report that is more than six months late', async () => {
   const memberIds = await addRoster(1, { membershipStartMonth: '2026-01' });
   for (const month of listMonths('2026-01', '2026-09')) await closeMonth(context, month);

@@ -6,6 +6,7 @@ import {
   selectLateReports,
   selectMemberReports,
   selectMembers,
+  selectReportsWithoutHours,
   selectSummaryTotals,
   upsertClosedSummary,
 } from '@/db/congregation';
@@ -25,6 +26,7 @@ import { getCollectionProgress } from './collection';
 import { assertMonthHasStarted } from './memberReports';
 
 const TREND_MONTH_COUNT = 12;
+const LISTED_REPORT_COUNT = 5;
 
 export interface CongregationSummary {
   month: Month;
@@ -33,6 +35,8 @@ export interface CongregationSummary {
   closedAt: string | null;
   /** The current totals of a closed month, if a correction has changed them. */
   correctedTotals: SummaryTotals | null;
+  /** The first of an open month's pioneer reports that give no hours. A late one has an earlier `month`. */
+  reportsWithoutHours: { displayName: string; month: Month }[];
 }
 
 function serializeTotals({ totalsByRole, totalsByGroup }: SummaryTotals): string {
@@ -50,7 +54,7 @@ export async function getCongregationSummary(
     const { figures, closedAt, hasCorrections } = closed;
     const totals = hasCorrections ? await selectSummaryTotals(database, month) : null;
     const hasChanged = totals !== null && serializeTotals(totals) !== serializeTotals(figures);
-    return { month, figures, closedAt, correctedTotals: hasChanged ? totals : null };
+    return { month, figures, closedAt, correctedTotals: hasChanged ? totals : null, reportsWithoutHours: [] };
   }
   const { memberCount, receivedCount } = await getCollectionProgress(context, month);
   const figures = {
@@ -58,7 +62,11 @@ export async function getCongregationSummary(
     activePublisherCount: await countActivePublishers(database, month),
     missingReportCount: memberCount - receivedCount,
   };
-  return { month, figures, closedAt: null, correctedTotals: null };
+  const reportsWithoutHours =
+    figures.missingHoursCount > 0
+      ? await selectReportsWithoutHours(database, month, LISTED_REPORT_COUNT)
+      : [];
+  return { month, figures, closedAt: null, correctedTotals: null, reportsWithoutHours };
 }
 
 export type TrendPoint = Pick<SummaryTotals, 'totalsByRole'> & { month: Month };
