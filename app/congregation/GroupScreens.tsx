@@ -4,7 +4,7 @@ import type { RouteProps } from '@/app/navigation/screenTypes';
 import { FormScreen, TextField, useEditorForm } from '@/components/form';
 import { EmptyState, ListCard, ListRow, Screen, useShowToast, VirtualList } from '@/components/ui';
 import { t } from '@/constants/text';
-import { groupSchema, isArchived } from '@/domain/congregation';
+import { formatGroup, groupSchema, isArchived } from '@/domain/congregation';
 import { useGroups, useMembers, useRenameGroup } from '@/hooks/congregation';
 
 export function GroupsScreen() {
@@ -19,7 +19,7 @@ export function GroupsScreen() {
           <ListCard>
             <ListRow
               icon="people"
-              title={group}
+              title={formatGroup(group)}
               subtitle={t('congregation.groups.memberCount', {
                 count: members.filter((member) => member.group === group && !isArchived(member)).length,
               })}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ExportButtons } from '@/components/congregation/ExportButtons';
 import { Banner, Choices, Field, PeriodStepper, QueryView, Screen } from '@/components/ui';
 import { t } from '@/constants/text';
+import { formatGroup } from '@/domain/congregation';
 import { getMonthOf, getReportingMonth, getYearStartMonth } from '@/domain/dates';
 import { useExportRecordCards, useGroups } from '@/hooks/congregation';
 import { useToday } from '@/hooks/core';
@@ -38,7 +39,7 @@ export function RecordCardExportScreen() {
               label={t('congregation.exports.scope')}
               options={[undefined, ...groups].map((value) => ({
                 value,
-                label: value ?? t('congregation.exports.everyone'),
+                label: value ? formatGroup(value) : t('congregation.exports.everyone'),
               }))}
               value={group}
               onChange={setGroup}

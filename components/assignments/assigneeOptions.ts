@@ -1,5 +1,6 @@
 import { t } from '@/constants/text';
 import type { AssignableMember } from '@/domain/assignments';
+import { formatGroup } from '@/domain/congregation';
 import { type Day, formatDay, getDayOf } from '@/domain/dates';
 import { joinDetails } from '@/utils/text';
 
@@ -20,6 +21,9 @@ export function buildAssigneeOptions(members: AssignableMember[], today: Day): A
   return members.map((member) => {
     const day = member.latestDueAt && getDayOf(member.latestDueAt);
     if (!descriptionsByDay.has(day)) descriptionsByDay.set(day, describeLatestAssignment(day, today));
-    return { ...member, subtitle: joinDetails([member.group, descriptionsByDay.get(day)], '\n') };
+    return {
+      ...member,
+      subtitle: joinDetails([member.group && formatGroup(member.group), descriptionsByDay.get(day)], '\n'),
+    };
   });
 }

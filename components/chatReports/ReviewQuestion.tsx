@@ -4,7 +4,7 @@ import { type Action, AppText, Button, Column, Icon, Row } from '@/components/ui
 import { t } from '@/constants/text';
 import { SPACING } from '@/constants/theme';
 import type { QuestionItem, ReportDraft } from '@/domain/chatReports';
-import type { Member } from '@/domain/congregation';
+import { formatGroup, type Member } from '@/domain/congregation';
 import { formatMonth, type Month } from '@/domain/dates';
 import { joinDetails } from '@/utils/text';
 
@@ -31,7 +31,11 @@ function listAnswers(
       const candidates = draft.candidateIds.flatMap((id) => membersById.get(id) ?? []);
       return [
         ...candidates.map(({ id, displayName, group, role }) => ({
-          label: joinDetails([displayName, group, role !== 'publisher' && t(`common.roles.${role}`)]),
+          label: joinDetails([
+            displayName,
+            group && formatGroup(group),
+            role !== 'publisher' && t(`common.roles.${role}`),
+          ]),
           onPress: () => onChange({ memberId: id }),
         })),
         {

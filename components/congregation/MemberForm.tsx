@@ -5,7 +5,13 @@ import { ChoiceField, FormScreen, MonthField, TextField, useEditorForm } from '@
 import { ROLE_OPTIONS } from '@/components/reports/roleOptions';
 import { Banner, Choices, useShowToast } from '@/components/ui';
 import { t } from '@/constants/text';
-import { describeMember, type MemberInput, memberSchema } from '@/domain/congregation';
+import {
+  describeMember,
+  formatGroup,
+  type MemberInput,
+  memberSchema,
+  normalizeGroup,
+} from '@/domain/congregation';
 import { useAddMembers, useGroups, useMembers, useUpdateMember } from '@/hooks/congregation';
 import { normalizeText } from '@/utils/text';
 
@@ -35,13 +41,15 @@ function GroupSuggestions({ control }: { control: Control<MemberInput> }) {
   } = useController({ control, name: 'group' });
   const groups = useGroups().data ?? [];
   const term = groups.includes(value) ? '' : normalizeText(value);
-  const suggestions = groups.filter((group) => normalizeText(group).includes(term));
+  const suggestions = groups.filter((group) => normalizeGroup(group).includes(term));
   if (suggestions.length === 0) return null;
   return (
     <Choices
       layout="chips"
       label={t('congregation.editor.existingGroups')}
-      options={suggestions.slice(0, MAX_GROUP_SUGGESTIONS).map((group) => ({ value: group, label: group }))}
+      options={suggestions
+        .slice(0, MAX_GROUP_SUGGESTIONS)
+        .map((group) => ({ value: group, label: formatGroup(group) }))}
       value={value}
       onChange={onChange}
     />

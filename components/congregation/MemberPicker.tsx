@@ -12,7 +12,7 @@ import {
   VirtualList,
 } from '@/components/ui';
 import { t } from '@/constants/text';
-import { describeMember, type Member } from '@/domain/congregation';
+import { describeMember, type Member, normalizeGroup } from '@/domain/congregation';
 import { getSearchTerms, normalizeText } from '@/utils/text';
 
 interface MemberOption extends Pick<Member, 'id' | 'displayName' | 'group' | 'role'> {
@@ -34,7 +34,7 @@ interface MemberPickerProps {
 function MemberSearch({ title, members, selectedId, onSelect, onClose }: MemberPickerProps) {
   const [searchQuery, setSearchQuery] = useState('');
   const searchTexts = useMemo(
-    () => members.map((member) => normalizeText(`${member.displayName} ${member.group}`)),
+    () => members.map((member) => `${normalizeText(member.displayName)} ${normalizeGroup(member.group)}`),
     [members],
   );
   const terms = getSearchTerms(searchQuery);

@@ -1,6 +1,7 @@
 export const congregation = {
   search: 'Search members',
   noGroup: 'No group',
+  numberedGroup: 'Group {{group}}',
   showAll: 'Show all {{count, number}}',
   noMatch: { title: 'Nobody matches', message: 'Try part of a name or a group.' },
   statuses: { regular: 'Regular', irregular: 'Irregular', inactive: 'Inactive', archived: 'Archived' },

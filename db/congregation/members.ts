@@ -8,6 +8,7 @@ import {
   getActivityWindowStart,
   type Member,
   type MemberStatus,
+  normalizeGroup,
   toMemberStatus,
 } from '@/domain/congregation';
 import { listMonths, type Month } from '@/domain/dates';
@@ -37,7 +38,7 @@ export function toMemberRow(member: Member) {
   return {
     ...member,
     absentMonths: JSON.stringify(member.absentMonths ?? []),
-    searchText: `${name}\n${normalizeText(member.group)}`,
+    searchText: `${name}\n${normalizeGroup(member.group)}`,
     sortKey: `${toGroupSortKey(member.group)}\n${name}`,
   };
 }

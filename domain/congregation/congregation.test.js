@@ -189,8 +189,13 @@ describe('buildRecordCard', () => {
 });
 
 test('buildMissingListText lists names under their groups', () => {
-  const members = [createMember('Ana'), createMember('Ben'), createMember('Cy', { group: '' })];
+  const members = [
+    createMember('Ana'),
+    createMember('Ben'),
+    createMember('Di', { group: '3' }),
+    createMember('Cy', { group: '' }),
+  ];
   expect(buildMissingListText('2026-10', members)).toBe(
-    'Reports still missing for October 2026\n\nA\n• Ana\n• Ben\n\nNo group\n• Cy',
+    'Reports still missing for October 2026\n\nA\n• Ana\n• Ben\n\nGroup 3\n• Di\n\nNo group\n• Cy',
   );
 });

@@ -1,6 +1,6 @@
 import { t } from '@/constants/text';
 import { addMonths, listMonths, type Month } from '@/domain/dates';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, normalizeText } from '@/utils/text';
 
 import type { Member, MemberReport } from './models';
 
@@ -61,9 +61,15 @@ export function calculateMemberStatus({
 
 /** Returns the group and role, which distinguish two members who share a name. */
 export function describeMember({ group, role }: Pick<Member, 'group' | 'role'>): string {
-  return joinDetails([group, t(`common.roles.${role}`)]);
+  return joinDetails([group && formatGroup(group), t(`common.roles.${role}`)]);
 }
 
 export function formatGroup(group: string): string {
+  if (/^\d+$/.test(group)) return t('congregation.numberedGroup', { group });
   return group || t('congregation.noGroup');
+}
+
+/** Returns the text by which groups are compared and searched. It is equal for "3" and "group 3". */
+export function normalizeGroup(group: string): string {
+  return group && normalizeText(formatGroup(group));
 }

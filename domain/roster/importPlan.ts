@@ -1,4 +1,4 @@
-import type { Member } from '@/domain/congregation';
+import { type Member, normalizeGroup } from '@/domain/congregation';
 import { groupItems } from '@/utils/groupItems';
 import { normalizeText } from '@/utils/text';
 
@@ -19,7 +19,7 @@ export interface RosterPlanItem {
 }
 
 function getExactKey({ displayName, group }: RosterMember): string {
-  return `${normalizeText(displayName)}\n${normalizeText(group)}`;
+  return `${normalizeText(displayName)}\n${normalizeGroup(group)}`;
 }
 
 /** Ignores punctuation and word order, so that "Reis, Ana" is compared with "Ana Reis". */

@@ -47,6 +47,15 @@ test('addMembers accepts equal names, reuses a group’s spelling and starts in 
   expect(await listStatuses({ category: 'current', searchQuery: "%'" })).toEqual([]);
 });
 
+test('"3" and "Group 3" are one group, and a search finds it by its displayed name', async () => {
+  await addMembers(context, [
+    { displayName: 'Ana', group: '3' },
+    { displayName: 'Ben', group: 'Group 3' },
+  ]);
+  expect(await listGroups(context)).toEqual(['3']);
+  expect(await listStatuses({ category: 'current', searchQuery: 'group 3' })).toHaveLength(2);
+});
+
 test('addMembers adds nobody if one input is invalid', async () => {
   await expect(addMembers(context, [{ displayName: 'Ana' }, { displayName: ' ' }])).rejects.toThrow(
     'displayName',

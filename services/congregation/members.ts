@@ -24,18 +24,18 @@ import {
   type MemberInput,
   memberSchema,
   type NewMemberInput,
+  normalizeGroup,
   reclassifyCountedMonth,
 } from '@/domain/congregation';
 import { addMonths, formatMonth, getReportingMonth, type Month } from '@/domain/dates';
 import { parseInput, ValidationError } from '@/domain/validation';
 import { commitChange, getToday, type ServiceContext } from '@/services/context';
-import { normalizeText } from '@/utils/text';
 
 /** Returns a function that maps a group name to its first spelling, so that "north" joins "North". */
 function createGroupResolver(groups: string[]): (group: string) => string {
-  const groupsByKey = new Map(groups.map((group) => [normalizeText(group), group]));
+  const groupsByKey = new Map(groups.map((group) => [normalizeGroup(group), group]));
   return (group) => {
-    const key = normalizeText(group);
+    const key = normalizeGroup(group);
     const resolvedGroup = groupsByKey.get(key) ?? group;
     groupsByKey.set(key, resolvedGroup);
     return resolvedGroup;

@@ -29,6 +29,11 @@ test('a second import adds nobody, ignoring case and accents, and stores no othe
   );
 });
 
+test('a numbered group matches with and without the word "Group"', async () => {
+  await importRoster(context, parseRows('Ana Reis,3'));
+  expect(await listStatuses(parseRows('Ana Reis,Group 3'))).toEqual(['existing']);
+});
+
 test('a namesake in another group is new only when the list also holds the stored member', async () => {
   await importRoster(context, parseRows('John Smith,North'));
   expect(await listStatuses(parseRows('John Smith,South', 'John Smith,North'))).toEqual(['new', 'existing']);
