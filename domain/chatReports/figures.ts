@@ -21,9 +21,9 @@ const COMPOUND_FORMS: [pattern: string[], kind: FigureKind][] = [
   [['hours', NUMBER, 'hours'], 'hours'],
 ];
 
-/** Reads "52", "51.5", "51,5", "50:30" and "50h30". Returns NaN for any other text that starts with a digit. */
+/** Reads "52", "51.5", "51,5" and "50:30". Returns NaN for any other text that starts with a digit. */
 function parseNumber(word: string): number {
-  const [, hours, minutes] = /^(\d+)[:h]([0-5]\d)$/.exec(word) ?? [];
+  const [, hours, minutes] = /^(\d+):([0-5]\d)$/.exec(word) ?? [];
   return hours ? Number(hours) + Number(minutes) / 60 : Number(word.replace(',', '.'));
 }
 

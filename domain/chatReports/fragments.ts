@@ -12,6 +12,8 @@ const COMMENT_LINE = /^\W{0,3}(comments?|remarks?|notes?)\W{0,2}:/i;
 /** "Lucy and I" or "me and Lucy", with "@" in place of the name. */
 const JOINT_SENDER = /@ and (i|me|myself)\b|\b(i|me|myself) and (my )?(\w+ )?@/;
 const VALUE_LINE = /^(\d[\d:.,]*|yes|no|none)$/i;
+/** A field of a form that is left blank, such as "Hours:" or "Bible studies: n/a". */
+const EMPTY_FIELD_LINE = /^[*_]?(hours|(bible )?studies)( \([^()]*\))?[*_]?:[-–—*_ ]*(n\/?a)?$/i;
 
 export interface ParseContext {
   memberIndex: MemberIndex;
@@ -152,6 +154,7 @@ export function listFragments(lines: string[], context: ParseContext): Fragment[
     }
     // A form may put each value on the line after its label.
     if (!/\d/.test(line) && VALUE_LINE.test(lines[endLineIndex] ?? '')) line += ` ${lines[endLineIndex++]}`;
+    if (EMPTY_FIELD_LINE.test(line)) line = '';
     for (const part of splitLine(line, context))
       fragments.push({ ...part, startLineIndex, endLineIndex, origin: 'typed' });
   }

@@ -5,6 +5,7 @@ import firstBatch from '@/tests/fixtures/chatReports/firstBatch.json';
 import fourthBatch from '@/tests/fixtures/chatReports/fourthBatch.json';
 import otherMembers from '@/tests/fixtures/chatReports/otherMembers.json';
 import secondBatch from '@/tests/fixtures/chatReports/secondBatch.json';
+import sixthBatch from '@/tests/fixtures/chatReports/sixthBatch.json';
 import thirdBatch from '@/tests/fixtures/chatReports/thirdBatch.json';
 import { parseFixtureText, scoreMessage } from '@/tests/support/chatScoring';
 
@@ -40,6 +41,10 @@ test.each(Object.entries({ fourthBatch, fifthBatch }))(
     expect(scores.filter((score) => score === 'exact').length / scores.length).toBeGreaterThanOrEqual(0.9);
   },
 );
+
+test('sixthBatch has no wrong result', () => {
+  expect(sixthBatch.filter((message) => scoreMessage(message, otherMembers) === 'wrong')).toEqual([]);
+});
 
 const FROM_PETER = '[02/10/2026, 09:00:00] Peter Okafor: ';
 
@@ -135,6 +140,16 @@ test.each([
   ['Mei Chen Sept\nShared? Yes\nNo. of studies: 2', ['mei 2026-09 2 -']],
   ['Mei Chen Sept\nShared: yes\nStudies: no', ['mei 2026-09 0 -']],
   ['Mei Chen Sept studies: no', ['mei 2026-09 ?']],
+  ['Mei Chen Sept\nShared: yes\nHours:\nBible studies: 1', ['mei 2026-09 1 -']],
+  ['Mei Chen Sept\n☐ Shared in the ministry', ['mei 2026-09 ?']],
+  ['Ana Reis Sept 50h30 2 studies', ['anaReis 2026-09 2 50']],
+  ['Ana Reis Sept 61 hrs incl. 10 hrs credit', ['anaReis 2026-09 ?']],
+  ['Ana Reis Sept 50 hours including the cart', ['anaReis 2026-09 0 50']],
+  [`${FROM_PETER}I didn't get out much in Sept`, ['peter 2026-09 ?']],
+  [`${FROM_PETER}I couldn't go out in Sept. I wrote some letters`, ['peter 2026-09 ?']],
+  [`${FROM_PETER}I did some letter writing in Sept`, ['peter 2026-09 0 -']],
+  [`${FROM_PETER}Sept shared, sat in on 3 studies`, ['peter 2026-09 ?']],
+  [`${FROM_PETER}Sept shared, thinking about aux pioneering`, ['peter 2026-09 ?']],
 ])('reads %j', (text, expectedSummaries) => {
   expect(parseFixtureText(text).map(summarizeReport)).toEqual(expectedSummaries);
 });

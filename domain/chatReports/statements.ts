@@ -8,8 +8,10 @@ import {
   ACTIVITY_WORDS,
   AFFIRMATIVE_ANSWERS,
   AUXILIARY_WORDS,
+  INCLUSION_WORDS,
   NEGATIONS,
   NEGATIVE_ANSWERS,
+  PARTIAL_ACTIVITY_WORDS,
   PARTICIPATION_WORDS,
   PAST_VERBS,
   QUALIFIER_WORDS,
@@ -117,12 +119,17 @@ function readSentence(words: string[], currentMonth: Month): Statement[] {
     statement.isUncertain ||
     isTentative ||
     (statement.figures.length > 0 && words.some((word) => QUALIFIER_WORDS.has(word))) ||
+    (statement.figures.some(([kind]) => kind === 'credit') &&
+      words.some((word) => INCLUSION_WORDS.has(word))) ||
     months.some(({ month, hasYear }) => !hasYear && month < addMonths(currentMonth, -MAX_IMPLIED_MONTH_AGE));
   return [{ ...statement, months: [...new Set(months.map(({ month }) => month))], isUncertain }];
 }
 
 export function readStatement(words: string[], currentMonth: Month): Statement {
-  return mergeStatements(
+  const statement = mergeStatements(
     splitAfter(words, /^[.!?]$/).flatMap((sentence) => readSentence(sentence, currentMonth)),
   );
+  const isPartialNegation =
+    statement.participationValues.includes(false) && words.some((word) => PARTIAL_ACTIVITY_WORDS.has(word));
+  return isPartialNegation ? { ...statement, isUncertain: true } : statement;
 }

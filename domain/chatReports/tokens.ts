@@ -9,7 +9,7 @@ export interface Token {
 }
 
 const TOKEN_PATTERN =
-  /20\d\d-\d\d(?:-\d\d)?|\d\d?-20\d\d|\d\d?(?:st|nd|rd|th)\b|\d{1,3}h\d\d\b(?! ?m)|\d{1,3},\d\d?(?= ?h)|\d+(?:[:./]\d+)*|\p{L}[\p{L}\p{M}]*(?:['’]\p{L}[\p{L}\p{M}]*)*|[,;.!?:/|()–—✅✔✓☑❌✖]|-(?=\s|$)/giu;
+  /20\d\d-\d\d(?:-\d\d)?|\d\d?-20\d\d|\d\d?(?:st|nd|rd|th)\b|\d{1,3},\d\d?(?= ?h)|\d+(?:[:./]\d+)*|\p{L}[\p{L}\p{M}]*(?:['’]\p{L}[\p{L}\p{M}]*)*|[,;.!?:/|()–—✅✔✓☑❌✖☐⬜👎🚫]|-(?=\s|$)/giu;
 
 function normalizeToken(source: string): string {
   if (/^[a-z\d,;.!?:/|-]+$/i.test(source)) return source.toLowerCase();
@@ -22,6 +22,7 @@ export function tokenize(line: string): Token[] {
   const sources = line
     .replace(/(\d) ?(½|and a half\b)/gi, '$1.5')
     .normalize('NFKC')
+    .replace(/\b(\d{1,3})h(\d\d)\b(?! ?m)/gi, '$1:$2 h')
     .replace(/\b(b[./]s|r[./]v)\b\.?/gi, (initials) => initials[0] + initials[2])
     .replace(/\bno\.? of\b/gi, 'number of')
     .replace(/\?(?= *(\d|(y|yes|n|no|none)\b))/gi, ':')

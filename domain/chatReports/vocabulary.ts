@@ -61,7 +61,7 @@ export const PARTICIPATION_WORDS = createWordSet(
 );
 /** These state participation only beside a negation, an answer or a verb in the past: "did share", "went out". */
 export const ACTIVITY_WORDS = createWordSet(
-  'share participate preach preaching witnessing part out ministry service',
+  'share participate preach preaching witnessing writing part out ministry service',
 );
 export const PAST_VERBS = createWordSet('did had took went was were got been able managed');
 export const NEGATIONS = createWordSet('no not didnt couldnt wasnt havent hasnt unable never cannot cant');
@@ -69,12 +69,20 @@ export const ABSENCE_WORDS = createWordSet('inactive nothing');
 export const AFFIRMATIVE_ANSWERS = createWordSet('yes y true yep yeah ✅ ✔ ✓ ☑');
 export const NEGATIVE_ANSWERS = createWordSet('no n false nope ❌ ✖');
 export const AUXILIARY_WORDS = createWordSet('aux auxiliary auxillary auxilary ap');
-/** A sentence with one of these is a plan, a request or a guess. */
+/** A sentence with one of these is a plan, a request or a guess, or has a mark that may mean "no" or "not yet". */
 export const TENTATIVE_WORDS = createWordSet(
-  'will going plan planning hoping next goal aim want if maybe think should would yet later waiting missing ?',
+  'will going plan planning hoping next goal aim want if maybe think thinking should would yet later waiting missing ? ☐ ⬜ 👎 🚫',
 );
-/** The figures of a sentence with one of these may belong to several people, or add to an earlier report. */
-export const QUALIFIER_WORDS = createWordSet('we us our both each more extra another add additional less');
+/** The figures of a sentence with one of these may belong to other people, or add to an earlier report. */
+export const QUALIFIER_WORDS = createWordSet(
+  'we us our both each sat accompanied more extra another add additional less',
+);
+/** With one of these, credit may be part of the hours: "61 hours including 10 credit". */
+export const INCLUSION_WORDS = createWordSet('including includes included incl inc which them total');
+/** With one of these, a negation may deny only a part of the ministry: "didn't go out much", "only letters". */
+export const PARTIAL_ACTIVITY_WORDS = createWordSet(
+  'much often enough lot only except apart letter letters phone telephone cart zoom informal informally',
+);
 
 export const FIRST_PERSON_WORDS = createWordSet('i im ive me my mine myself');
 export const RELATION_WORDS = createWordSet(
@@ -90,7 +98,7 @@ export const SUBJECT_SUFFIXES = createWordSet(
   'did had has was is got took went and also both here report reports reported says said',
 );
 export const ABBREVIATIONS = createWordSet(
-  'jan feb mar apr jun jul aug sep sept oct nov dec hrs hr min aux reg bro br sis sr mr mrs ms',
+  'jan feb mar apr jun jul aug sep sept oct nov dec hrs hr min incl inc aux reg bro br sis sr mr mrs ms',
 );
 
 const COMMON_WORDS = createWordSet(`
