@@ -29,6 +29,7 @@ import {
 import type { Member } from '@/domain/congregation';
 import { formatMonth, formatNumber, type Month } from '@/domain/dates';
 import { useRecordChatReports, useStoredReports } from '@/hooks/chatReports';
+import { useClosedMonths } from '@/hooks/congregation';
 import { usePlatform } from '@/hooks/core';
 import { groupItems } from '@/utils/groupItems';
 
@@ -59,14 +60,16 @@ export function ChatPreview({ reports, members, month, onEditText, onDone }: Cha
   const [drafts, setDrafts] = useState<ReportDraft[]>(reports);
   const [overlay, setOverlay] = useState<{ kind: 'editor' | 'memberPicker'; item: ReviewItem } | null>(null);
   const [isSaving, setIsSaving] = useState(false);
-  const { data: storedReports, isError, refetch } = useStoredReports(listDraftMonths(drafts));
+  const draftMonths = listDraftMonths(drafts);
+  const { data: storedReports, isError, refetch } = useStoredReports(draftMonths);
+  const closedMonths = useClosedMonths(draftMonths[0] ?? month).data;
   const membersById = useMemo(() => new Map(members.map((member) => [member.id, member])), [members]);
   const itemsBySection = useMemo(
     () =>
-      groupItems(storedReports ? reviewDrafts(drafts, members, storedReports) : [], (item) => [
+      groupItems(storedReports ? reviewDrafts(drafts, members, storedReports, closedMonths) : [], (item) => [
         getSection(item),
       ]),
-    [drafts, members, storedReports],
+    [drafts, members, storedReports, closedMonths],
   );
   const items = useMemo(
     () => SECTIONS.flatMap((section) => itemsBySection.get(section) ?? []),

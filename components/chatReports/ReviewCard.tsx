@@ -1,6 +1,7 @@
 import { Avatar, Column, IconBadge, ListCard, ListRow, Pill } from '@/components/ui';
 import { t } from '@/constants/text';
 import { isQuestion, type ReviewItem } from '@/domain/chatReports';
+import { describeCounting } from '@/domain/congregation';
 import { formatMonth } from '@/domain/dates';
 import { joinDetails } from '@/utils/text';
 
@@ -19,7 +20,9 @@ function listNotes({ status, draft, member, report, storedReport }: ReviewItem):
       report.participated &&
       report.hours === null &&
       t('chatReports.notes.missingHours'),
-    report.countedMonth === null && t('chatReports.notes.history'),
+    report.countedMonth === null
+      ? t('chatReports.notes.history')
+      : describeCounting({ month: report.month, report }),
   ];
   return notes.flatMap((note) => note || []);
 }

@@ -1,4 +1,5 @@
 import { buildMemberReport, type Member, type MemberReport, memberReportSchema } from '@/domain/congregation';
+import type { Month } from '@/domain/dates';
 import { groupItems } from '@/utils/groupItems';
 
 import type { ChatReport } from './models';
@@ -60,6 +61,7 @@ function isSameReport(left: MemberReport | undefined, right: MemberReport | unde
 
 function reviewDraft(
   draft: ReportDraft,
+  closedMonths: ReadonlySet<Month>,
   member?: Member,
   storedReport?: MemberReport,
 ): Pick<ReviewItem, 'status' | 'report'> {
@@ -69,12 +71,11 @@ function reviewDraft(
   if (draft.month > (member.membershipEndMonth ?? draft.month)) return { status: 'notOnRoster' };
   const { data: fields } = memberReportSchema.safeParse(draft);
   if (!fields) return { status: 'needsCheck' };
-  // Only the role and the figures of this report are used, and closed months affect neither.
   const report = buildMemberReport({
     fields,
     member,
     previousReport: storedReport ?? null,
-    closedMonths: new Set(),
+    closedMonths,
     receivedAt: '',
   });
   if (draft.confidence === 'uncertain') return { status: 'needsCheck', report };
@@ -83,18 +84,19 @@ function reviewDraft(
   return { status: canWrite ? 'ready' : 'conflictsWithStored', report };
 }
 
-/** At most one item per member and month is `ready`. */
+/** At most one item per member and month is `ready`. `closedMonths` affects only each report's `countedMonth`. */
 export function reviewDrafts(
   drafts: readonly ReportDraft[],
   members: readonly Member[],
   storedReports: readonly MemberReport[],
+  closedMonths: ReadonlySet<Month> = new Set(),
 ): ReviewItem[] {
   const membersById = new Map(members.map((member) => [member.id, member]));
   const storedReportsByKey = new Map(storedReports.map((report) => [getReportKey(report), report]));
   const items = drafts.map((draft, index): ReviewItem => {
     const member = membersById.get(draft.memberId ?? '');
     const storedReport = storedReportsByKey.get(getReportKey(draft));
-    return { index, draft, member, storedReport, ...reviewDraft(draft, member, storedReport) };
+    return { index, draft, member, storedReport, ...reviewDraft(draft, closedMonths, member, storedReport) };
   });
   const readyItemsByKey = groupItems(items, ({ draft, status }) =>
     status === 'ready' ? [getReportKey(draft)] : [],

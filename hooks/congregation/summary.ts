@@ -7,6 +7,7 @@ import {
   getCongregationDashboard,
   getCongregationSummary,
   getFiguresAfterErasure,
+  listClosedMonths,
   listLateReports,
   listSummaryTrend,
   reopenMonth,
@@ -39,6 +40,14 @@ export function useCongregationSummary(month: Month) {
       lateReports: await listLateReports(context, month),
       trend: await listSummaryTrend(context, month),
     }),
+  });
+}
+
+export function useClosedMonths(startMonth: Month) {
+  return useServiceQuery({
+    queryKey: ['closedMonths', startMonth],
+    topics: ['closedMonths'],
+    read: (context) => listClosedMonths(context, startMonth),
   });
 }
 

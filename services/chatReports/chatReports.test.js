@@ -52,6 +52,11 @@ test('records only the drafts without an open question, and none of their text',
   expect((await listStatuses(drafts))[0]).toBe('recorded');
 });
 
+test('reviewDrafts counts a report for a closed month in the next open month', () => {
+  const [{ report }] = reviewDrafts(parseLines('Mei Chen Dec shared'), members, [], new Set(['2026-12']));
+  expect(report.countedMonth).toBe('2027-01');
+});
+
 test('replaces a report only with consent for that very report', async () => {
   const [ana] = members;
   const [draft] = parseLines('Ana Reis Dec 52 hrs');

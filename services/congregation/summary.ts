@@ -2,6 +2,7 @@ import {
   countActivePublishers,
   deleteClosedSummary,
   type LateReport,
+  selectClosedMonths,
   selectClosedSummaries,
   selectLateReports,
   selectMemberReports,
@@ -83,6 +84,11 @@ export async function listSummaryTrend({ database }: ServiceContext, endMonth: M
       return { month, totalsByRole };
     }),
   );
+}
+
+/** Returns the closed months from `startMonth` on. */
+export function listClosedMonths({ database }: ServiceContext, startMonth: Month): Promise<Set<Month>> {
+  return selectClosedMonths(database, startMonth);
 }
 
 export function listLateReports({ database }: ServiceContext, month: Month): Promise<LateReport[]> {
