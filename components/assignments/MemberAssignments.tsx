@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { NotificationPermissionBanner } from '@/components/reminders/NotificationPermissionBanner';
 import { ListCard, ListRow, QueryView, SectionTitle } from '@/components/ui';
 import { t } from '@/constants/text';
 import { isArchived } from '@/domain/congregation';
@@ -19,6 +20,9 @@ export function MemberAssignments({ memberId }: { memberId: string }) {
   const assignmentsQuery = useFirstAssignments({ personIds: [memberId] }, MAX_ROW_COUNT);
   const canAssign = !member || !isArchived(member);
   const isEmpty = assignmentsQuery.data?.length === 0;
+  const hasReminder = assignmentsQuery.data?.some(
+    ({ done, dueAt, reminderMinutes }) => !done && reminderMinutes !== null && dueAt > currentDateTime,
+  );
   if (isEmpty && !canAssign) return null;
 
   const listAction = {
@@ -28,6 +32,7 @@ export function MemberAssignments({ memberId }: { memberId: string }) {
   return (
     <>
       <SectionTitle title={t('assignments.title')} action={isEmpty ? undefined : listAction} />
+      {hasReminder && <NotificationPermissionBanner />}
       <QueryView query={assignmentsQuery}>
         {(assignments) => (
           <ListCard>

@@ -76,6 +76,12 @@ test('a keeper completes, double-books, shares, moves and deletes assignments', 
   await app.saveForm();
   await expect(conflictWarning).toBeHidden();
   await pollScheduledTimes(app, 'assignment').toContain('2027-01-16 19:30:00');
+  await app.tap(`${assistantName} Member`);
+  await app.callDevControl('updateState', { notificationPermission: 'denied' });
+  await app.callDevControl('simulateBackground', 1000);
+  await expect(app.getControl('Open system settings')).toBeVisible();
+  await app.callDevControl('updateState', { notificationPermission: 'granted' });
+  await app.tap('Back');
   await app.tap('Delete assignment');
   await app.tap('Delete');
   await pollScheduledTimes(app, 'assignment').not.toContain('2027-01-16 19:30:00');
