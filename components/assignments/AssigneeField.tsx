@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
@@ -24,8 +23,6 @@ export function AssigneeField({ control, name, label, members, excludedId }: Ass
   const { field, fieldState } = useController({ control, name });
   const selectedMember = useMember(field.value ?? '').data;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  // The picker is an overlay, so it would cover a screen that a tapped notification opens.
-  const isFocused = useIsFocused();
 
   return (
     <Field label={label} errorMessage={fieldState.error?.message}>
@@ -48,7 +45,7 @@ export function AssigneeField({ control, name, label, members, excludedId }: Ass
           }
         />
       </ListCard>
-      {isPickerOpen && isFocused && (
+      {isPickerOpen && (
         <MemberPicker
           title={t(`assignments.picker.${name}`)}
           members={members.filter(({ id }) => id !== excludedId)}
