@@ -77,6 +77,12 @@ test('the record card workbook covers one member, a group or everyone in the yea
   );
 });
 
+test('a printed card labels the status, and says when the year’s hours include credit', async () => {
+  await recordReports(context, [{ memberId: pioneerId, month: '2026-10', hours: 30, creditHours: 40 }]);
+  await exportRecordCards(context, { memberId: pioneerId }, '2026-09', 'pdf');
+  expect(context.device.shares[0].html).toMatch(/Status: \w+ · 105 of 600 h · Includes the credit/);
+});
+
 describe.each([
   ['exportSummary', (format) => exportSummary(context, '2026-10', format)],
   ['exportRecordCards', (format) => exportRecordCards(context, {}, '2026-09', format)],

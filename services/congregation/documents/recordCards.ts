@@ -33,8 +33,9 @@ function toEntryCells(entry: ReportEntry): CellValue[] {
 function buildCardHtml({ member, status, entries, totals, pioneerProgress }: MemberRecord): Html {
   const details = joinDetails([
     describeMember(member),
-    t(`congregation.statuses.${status}`),
+    `${t('congregation.exports.status')}: ${t(`congregation.statuses.${status}`)}`,
     pioneerProgress && t('congregation.pioneer.progress', { ...pioneerProgress }),
+    pioneerProgress && totals.creditHours > 0 && t('congregation.pioneer.includesCredit'),
   ]);
   const totalCells = [
     t('congregation.figures.total'),
