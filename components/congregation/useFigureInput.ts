@@ -11,6 +11,8 @@ type FigureName = 'studies' | 'hours' | 'creditHours';
 interface Draft {
   text: string;
   errorMessage?: string;
+  /** Set when the input blurs with an error. The draft then lasts only while this is the stored figure. */
+  storedText?: string;
 }
 
 /** Zero studies and zero credit show as an empty input. Zero hours differ from hours that were not reported. */
@@ -24,12 +26,14 @@ function formatFigure(report: ReportEntry['report'], name: FigureName): string {
  * typing 800 does not leave 80 stored.
  */
 export function useFigureInput(entry: ReportEntry, name: FigureName, editor: ReportEditor) {
-  const [draft, setDraft] = useState<Draft | null>(null);
+  const [lastDraft, setDraft] = useState<Draft | null>(null);
   // The entry before the first keystroke since the input received focus.
   const [initialEntry, setInitialEntry] = useState<ReportEntry | null>(null);
+  const initialReport = (initialEntry ?? entry).report;
+  const storedText = formatFigure(entry.report, name);
+  const draft = (lastDraft?.storedText ?? storedText) === storedText ? lastDraft : null;
 
   function saveText(text: string) {
-    const initialReport = (initialEntry ?? entry).report;
     const errorMessage = memberReportSchema.shape[name].safeParse(text).error?.issues[0].message;
     const shouldRestore = errorMessage !== undefined || text === formatFigure(initialReport, name);
     // Null credit would remove the input that is being typed in.
@@ -54,7 +58,10 @@ export function useFigureInput(entry: ReportEntry, name: FigureName, editor: Rep
       hasError: draft?.errorMessage !== undefined,
       onChangeText: saveText,
       onFocus: () => setInitialEntry(null),
-      onBlur: () => setDraft((current) => (current?.errorMessage ? current : null)),
+      onBlur: () =>
+        setDraft((current) =>
+          current?.errorMessage ? { storedText: formatFigure(initialReport, name), ...current } : null,
+        ),
     },
   };
 }

@@ -44,9 +44,12 @@ test('a keeper imports 120 members, collects and closes two months, takes a late
   await app.tap('Bruno Reis, Missing');
   await app.tap('Options: Clara Reis');
   await app.tap('Auxiliary pioneer', 'radio');
-  await app.fillFields({ 'Hours: Clara Reis': 30 });
+  await app.fillFields({ 'Studies: Daniel Reis': 1, 'Hours: Clara Reis': 30 });
+  await expect(app.getControl('Daniel Reis, Shared')).toBeVisible();
+  await app.fillFields({ 'Studies: Daniel Reis': 100 });
   await app.tap('Options: Daniel Reis');
   await app.tap('Did not share', 'radio');
+  await expect(app.getField('Studies: Daniel Reis')).toHaveValue('');
   await expect(app.getControl('Received 4', 'radio')).toBeVisible();
 
   const messages = ROSTER.slice(5).map(
