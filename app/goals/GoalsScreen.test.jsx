@@ -8,7 +8,9 @@ import { renderApp } from '@/tests/support/renderApp';
 /** Gives the chart a width, as the native layout pass would, and returns its path data. */
 async function layOutChart(label) {
   const chart = await screen.findByLabelText(label);
-  fireEvent(within(chart).getAllByRole('button')[0], 'layout', { nativeEvent: { layout: { width: 270 } } });
+  fireEvent(within(chart).getAllByRole('button').at(-1), 'layout', {
+    nativeEvent: { layout: { width: 270 } },
+  });
   return chart.findAllByType('RNSVGPath').map((path) => path.props.d);
 }
 
@@ -27,4 +29,6 @@ test('the Goals tab draws its charts with native SVG views', async () => {
 
   await userEvent.press(screen.getByLabelText(/^December 2026/));
   expect(screen.getByText('December 2026', { includeHiddenElements: true })).toBeOnTheScreen();
+  await userEvent.press(screen.getByLabelText('Later: Hours by month'));
+  expect(screen.queryByText('December 2026', { includeHiddenElements: true })).toBeNull();
 });

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
-import { AppText, Column, Row } from '@/components/ui';
+import { AppText, Column, IconButton, Row } from '@/components/ui';
 import { t } from '@/constants/text';
 import { formatNumber } from '@/domain/dates';
 import { useTheme } from '@/hooks/preferences';
@@ -52,6 +52,7 @@ export interface ChartFrameProps extends ValueFormat {
 /**
  * The axes, selection and legend around victory marks. Labels are native text, so they follow the
  * text size setting. Each column is a button whose label lists its values: the chart's text equivalent.
+ * Columns are narrower than `MIN_TOUCH_SIZE`, so two full-size buttons also step the selection.
  */
 export function ChartFrame({
   label,
@@ -90,11 +91,25 @@ export function ChartFrame({
 
   return (
     <Column gap="sm" role="group" aria-label={label}>
-      <Row gap="sm" aria-hidden style={styles.readout}>
-        <AppText variant="label" color="secondaryText" isFlexible>
-          {columns[selectedIndex].title}
-        </AppText>
-        <AppText variant="heading">{getValueText(columns[selectedIndex].value) ?? '–'}</AppText>
+      <Row gap="none">
+        <Column gap="none" aria-hidden isFlexible>
+          <AppText variant="label" color="secondaryText">
+            {columns[selectedIndex].title}
+          </AppText>
+          <AppText variant="heading">{getValueText(columns[selectedIndex].value) ?? '–'}</AppText>
+        </Column>
+        <IconButton
+          icon="caret-back"
+          label={t('goals.charts.previousColumn', { label })}
+          isDisabled={selectedIndex === 0}
+          onPress={() => setSelectedTitle(columns[selectedIndex - 1].title)}
+        />
+        <IconButton
+          icon="caret-forward"
+          label={t('goals.charts.nextColumn', { label })}
+          isDisabled={selectedIndex === columns.length - 1}
+          onPress={() => setSelectedTitle(columns[selectedIndex + 1].title)}
+        />
       </Row>
       <Row gap="none" align="flex-start">
         <View aria-hidden style={[styles.valueAxis, { paddingTop: getTickOffset(ticks[0]) }]}>
@@ -173,7 +188,6 @@ export function ChartFrame({
 }
 
 const styles = StyleSheet.create({
-  readout: { minHeight: 28 },
   valueAxis: { height: HEIGHT, justifyContent: 'space-between' },
   tick: { height: LABEL_HEIGHT, justifyContent: 'center' },
   plot: { flex: 1, height: HEIGHT + LABEL_HEIGHT - 6 },

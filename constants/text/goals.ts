@@ -124,6 +124,8 @@ export const goals = {
     cumulative: '{{metric}}: running total',
     calendar: '{{metric}} by day',
     empty: 'Nothing recorded in this period.',
+    previousColumn: 'Earlier: {{label}}',
+    nextColumn: 'Later: {{label}}',
     yearBefore: 'Year before',
     target: 'Target',
     actual: 'So far',

@@ -71,6 +71,8 @@ test('charts show a tapped value for any metric and period, and the calendar ope
   await expect(app.getText('You have shared in 1 month of 2026–27.')).toBeVisible();
   await app.tap('December 2026. Field time: 3 h');
   await expect(app.getControl('Hours by month', 'group')).toContainText('December 20263 h');
+  await app.tap('Earlier: Hours by month');
+  await expect(app.getControl('Hours by month', 'group')).toContainText('November 20260 h');
 
   await app.tap('Placements', 'radio');
   await app.tap('Year', 'radio');
