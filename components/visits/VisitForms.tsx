@@ -1,12 +1,12 @@
-import type { Control } from 'react-hook-form';
+import { useEffect, useEffectEvent } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
 
 import { ChoiceField, DateTimeField, FormScreen, TextField, useEditorForm } from '@/components/form';
 import { AppText } from '@/components/ui';
 import { t } from '@/constants/text';
 import {
-  getRemainingNextVisit,
+  isAppointmentFulfilled,
   type ReturnVisit,
-  toNextVisitAt,
   toNextVisitFields,
   type Visit,
   VISIT_OUTCOMES,
@@ -39,22 +39,28 @@ function VisitFields({ control }: { control: Control<VisitInput> }) {
   );
 }
 
+function getRemainingNextVisit({ nextVisitAt }: ReturnVisit, visit: Pick<Visit, 'date' | 'outcome'>) {
+  return toNextVisitFields(nextVisitAt && isAppointmentFulfilled(nextVisitAt, visit) ? null : nextVisitAt);
+}
+
 export function NewVisitForm({ person }: { person: ReturnVisit }) {
   const saveVisit = useSaveVisit();
   const visit = { date: useToday(), outcome: 'visited', note: '' } as const;
-  const initialNextVisitAt = getRemainingNextVisit(person.nextVisitAt, visit);
   const editor = useEditorForm({
     schema: visitSchema,
-    defaultValues: { ...visit, nextVisit: toNextVisitFields(initialNextVisitAt) },
-    save(input) {
-      const { nextVisit, ...fields } = visitSchema.parse(input);
-      // When the next visit is unchanged, the service decides from the date and outcome whether it is fulfilled.
-      return saveVisit(
-        person.id,
-        nextVisit && toNextVisitAt(nextVisit) === initialNextVisitAt ? fields : input,
-      );
-    },
+    defaultValues: { ...visit, nextVisit: getRemainingNextVisit(person, visit) },
+    save: (input) => saveVisit(person.id, input),
   });
+
+  // Until the user edits it, the next visit shows the appointment that the date and outcome leave open.
+  const [date, outcome = visit.outcome] = useWatch({ control: editor.control, name: ['date', 'outcome'] });
+  const isNextVisitEdited = Object.values(editor.formState.dirtyFields.nextVisit ?? {}).some(Boolean);
+  const resetNextVisit = useEffectEvent(() => {
+    if (!isNextVisitEdited)
+      editor.resetField('nextVisit', { defaultValue: getRemainingNextVisit(person, { date, outcome }) });
+  });
+  useEffect(() => resetNextVisit(), [date, outcome]);
+
   return (
     <FormScreen title={t('visits.record.label')} editor={editor}>
       <AppText variant="heading">{person.label}</AppText>

@@ -2,11 +2,18 @@ import { type Row, toSqlBoolean } from '@/db/columns';
 import { sql } from '@/db/kysely';
 import type { Page } from '@/db/queries';
 import type { Database } from '@/db/schema';
+import { createSettingStore } from '@/db/settings';
 import { addDays, type Day, type LocalDateTime } from '@/domain/dates';
-import type { ReturnVisit } from '@/domain/visits';
+import { fulfilledAppointmentsSchema, type ReturnVisit } from '@/domain/visits';
 import { getSearchTerms, normalizeText } from '@/utils/text';
 
 import type { VisitTables } from './tables';
+
+export const fulfilledAppointmentStore = createSettingStore(
+  'deviceSettings',
+  'fulfilledAppointments',
+  fulfilledAppointmentsSchema,
+);
 
 export interface ReturnVisitSummary extends ReturnVisit {
   /** The last day on which the person was at home. */

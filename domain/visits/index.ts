@@ -85,15 +85,18 @@ export function toNextVisitFields(nextVisitAt: LocalDateTime | null): NextVisitF
   };
 }
 
-/** Returns the appointment that remains after `visit`. Only meeting the person fulfils one that is due. */
-export function getRemainingNextVisit(
-  nextVisitAt: LocalDateTime | null,
-  visit: Pick<Visit, 'date' | 'outcome'>,
-): LocalDateTime | null {
-  return nextVisitAt && visit.outcome === 'visited' && getDayOf(nextVisitAt) <= visit.date
-    ? null
-    : nextVisitAt;
+/** Only meeting the person, on or after the appointment's day, fulfils it. */
+export function isAppointmentFulfilled(
+  nextVisitAt: LocalDateTime,
+  visit: Pick<Visit, 'date' | 'outcome'> | undefined,
+): boolean {
+  return visit?.outcome === 'visited' && getDayOf(nextVisitAt) <= visit.date;
 }
+
+/** The appointments that visits cleared, latest first, so that correcting a visit can restore one. */
+export const fulfilledAppointmentsSchema = z.object({
+  appointments: z.array(z.object({ returnVisitId: z.string(), nextVisitAt: z.string() })).default([]),
+});
 
 /** Returns the list section of an appointment: `none`, `overdue`, or its day. */
 export function getNextVisitGroup(

@@ -1,6 +1,6 @@
 import { getElapsedMs } from '@/domain/activity';
 import { getMonthTotals } from '@/services/reports';
-import { listDayVisits, saveReturnVisit, saveVisit, undoVisit } from '@/services/visits';
+import { getReturnVisit, listDayVisits, saveReturnVisit, saveVisit, undoVisit } from '@/services/visits';
 import { createTestContext } from '@/tests/support/testContext';
 
 import { deleteEntry, getEntry, getTimer, pauseTimer, saveEntry, startTimer } from '.';
@@ -75,6 +75,33 @@ test('a visit created by an entry survives undoVisit and is deleted by deselecti
   expect(await listDayVisits(context, date)).toMatchObject([{ entryId }]);
   await saveEntry(context, { date, minutes: 30 }, { entryId });
   expect(await listDayVisits(context, date)).toEqual([]);
+});
+
+test('deselecting a person, or moving the entry before their appointment, restores the appointment', async () => {
+  const returnVisitIds = [
+    await saveReturnVisit(context, { label: 'Ana', nextVisitDate: date, nextVisitTime: '18:30' }),
+  ];
+  const getNextVisitAt = async () => (await getReturnVisit(context, returnVisitIds[0])).nextVisitAt;
+  const entryId = await saveEntry(context, { date, minutes: 30, returnVisitIds });
+  expect(await getNextVisitAt()).toBeNull();
+  for (const [fields, expectedNextVisitAt] of [
+    [{ returnVisitIds: [] }, `${date}T18:30`],
+    [{}, null],
+    [{ date: '2027-01-09' }, `${date}T18:30`],
+    [{}, null],
+  ]) {
+    await saveEntry(context, { date, minutes: 30, returnVisitIds, ...fields }, { entryId });
+    expect(await getNextVisitAt()).toBe(expectedNextVisitAt);
+  }
+});
+
+test('an entry that moves to the day of a recorded visit counts that visit once', async () => {
+  const returnVisitIds = [await saveReturnVisit(context, { label: 'Ana' })];
+  await saveVisit(context, returnVisitIds[0], { date, note: 'Psalm 37' });
+  const entryId = await saveEntry(context, { date: '2027-01-11', minutes: 30, returnVisitIds });
+  await saveEntry(context, { date, minutes: 30, returnVisitIds }, { entryId });
+  expect(await listDayVisits(context, date)).toMatchObject([{ note: 'Psalm 37', entryId }]);
+  expect((await getMonthTotals(context, '2027-01')).returnVisits).toBe(1);
 });
 
 test('the timer excludes pauses, keeps its start day, and resets when its entry is saved', async () => {

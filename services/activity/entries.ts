@@ -32,7 +32,7 @@ import {
   getToday,
   type ServiceContext,
 } from '@/services/context';
-import { clearFulfilledNextVisit } from '@/services/visits';
+import { reconcileNextVisit } from '@/services/visits';
 
 export interface EntryDetail extends ActivityEntry {
   visits: NamedVisit[];
@@ -45,20 +45,30 @@ async function synchronizeVisits(
   { id: entryId, date }: Pick<ActivityEntry, 'id' | 'date'>,
   returnVisitIds: string[],
 ): Promise<void> {
-  const unlinkedIds = new Set(returnVisitIds);
-  for (const visit of await selectEntryVisits(transaction, { entryId })) {
-    if (unlinkedIds.delete(visit.returnVisitId)) await updateVisit(transaction, visit.id, { date });
-    else if (visit.isEntryOnly) await deleteVisitRow(transaction, visit.id);
-    // A visit that was recorded or edited separately stays in the person's history.
-    else await updateVisit(transaction, visit.id, { entryId: null });
-  }
   const dayVisits = await selectDayVisits(transaction, { date });
-  for (const returnVisitId of unlinkedIds) {
-    // A visit that was already recorded from the list is linked, so it counts once.
-    const recordedVisit = dayVisits.find(
+  // A visit that was already recorded from the list is linked, so it counts once.
+  const findRecordedVisit = (returnVisitId: string) =>
+    dayVisits.find(
       (visit) =>
         visit.returnVisitId === returnVisitId && visit.outcome === 'visited' && visit.entryId === null,
     );
+  const unlinkedIds = new Set(returnVisitIds);
+  for (const previous of await selectEntryVisits(transaction, { entryId })) {
+    const { id, returnVisitId, isEntryOnly } = previous;
+    const isDuplicate = previous.date !== date && findRecordedVisit(returnVisitId) !== undefined;
+    if (isEntryOnly && (isDuplicate || !unlinkedIds.has(returnVisitId))) {
+      await deleteVisitRow(transaction, id);
+      await reconcileNextVisit(transaction, returnVisitId, { previous });
+    } else if (unlinkedIds.delete(returnVisitId)) {
+      await updateVisit(transaction, id, { date });
+      await reconcileNextVisit(transaction, returnVisitId, { previous, current: { ...previous, date } });
+    } else {
+      // A visit that was recorded or edited separately stays in the person's history.
+      await updateVisit(transaction, id, { entryId: null });
+    }
+  }
+  for (const returnVisitId of unlinkedIds) {
+    const recordedVisit = findRecordedVisit(returnVisitId);
     if (recordedVisit) {
       await updateVisit(transaction, recordedVisit.id, { entryId, isEntryOnly: 0 });
     } else {
@@ -72,7 +82,7 @@ async function synchronizeVisits(
         isEntryOnly: 1,
       } as const;
       await insertVisit(transaction, visit);
-      await clearFulfilledNextVisit(transaction, visit);
+      await reconcileNextVisit(transaction, returnVisitId, { current: visit });
     }
   }
 }

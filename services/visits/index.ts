@@ -1,2 +1,3 @@
+export { reconcileNextVisit } from './nextVisits';
 export * from './returnVisits';
 export * from './visits';

@@ -15,6 +15,8 @@ import { parseInput } from '@/domain/validation';
 import { type ReturnVisitInput, returnVisitSchema, toNextVisitAt } from '@/domain/visits';
 import { commitChange, getTimestamp, type ServiceContext } from '@/services/context';
 
+import { eraseFulfilledAppointments } from './nextVisits';
+
 /** Creates a person, or replaces `returnVisitId`, and returns the id. */
 export async function saveReturnVisit(
   context: ServiceContext,
@@ -42,6 +44,7 @@ export function eraseReturnVisits(context: ServiceContext, returnVisitIds: strin
   return commitChange(context, ['returnVisits', 'visits'], async (transaction) => {
     await retainSubmittedVisits(transaction, returnVisitIds);
     await deleteReturnVisitRows(transaction, returnVisitIds);
+    await eraseFulfilledAppointments(transaction, returnVisitIds);
   });
 }
 

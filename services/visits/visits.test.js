@@ -1,3 +1,4 @@
+import { fulfilledAppointmentStore } from '@/db/visits';
 import { hasChangedSinceSubmission } from '@/domain/reports';
 import { getMonthReport, getMonthTotals, listMonthTotals, submitReport } from '@/services/reports';
 import { createTestContext } from '@/tests/support/testContext';
@@ -81,6 +82,45 @@ test('only a completed visit clears a due appointment, and undo restores it', as
   expect(await getReturnVisit(context, id)).toMatchObject({ nextVisitAt: null, lastVisitDate: '2027-01-15' });
   await undoVisit(context, visitId, person);
   expect(await getReturnVisit(context, id)).toEqual(person);
+});
+
+describe('after a visit has cleared an appointment', () => {
+  const date = '2027-01-14';
+  let id;
+  let visitId;
+  const getNextVisitAt = async () => (await getReturnVisit(context, id)).nextVisitAt;
+  beforeEach(async () => {
+    id = await saveReturnVisit(context, { label: 'Ana', nextVisitDate: date });
+    visitId = await saveVisit(context, id, { date });
+  });
+
+  test('changing the outcome or deleting the visit restores it', async () => {
+    await saveVisit(context, id, { date, outcome: 'not_at_home' }, visitId);
+    expect(await getNextVisitAt()).toBe(`${date}T09:00`);
+    await saveVisit(context, id, { date }, visitId);
+    expect(await getNextVisitAt()).toBeNull();
+    await deleteVisit(context, visitId);
+    expect(await getNextVisitAt()).toBe(`${date}T09:00`);
+  });
+
+  test('it stays cleared while a later visit fulfils it', async () => {
+    await saveVisit(context, id, { date: '2027-01-15' });
+    await deleteVisit(context, visitId);
+    expect(await getNextVisitAt()).toBeNull();
+  });
+
+  test('a newer appointment on the same day survives editing and deleting the visit', async () => {
+    await saveReturnVisit(context, { label: 'Ana', nextVisitDate: date, nextVisitTime: '19:00' }, id);
+    await saveVisit(context, id, { date, note: 'Psalm 37' }, visitId);
+    expect(await getNextVisitAt()).toBe(`${date}T19:00`);
+    await deleteVisit(context, visitId);
+    expect(await getNextVisitAt()).toBe(`${date}T19:00`);
+  });
+
+  test('erasing the person erases it', async () => {
+    await eraseReturnVisits(context, [id]);
+    expect(await fulfilledAppointmentStore.read(context.database)).toEqual({ appointments: [] });
+  });
 });
 
 test('the list orders by next visit, and search ignores case, accents and SQL wildcards', async () => {

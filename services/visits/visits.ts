@@ -6,7 +6,6 @@ import {
   type NamedVisit,
   selectDayVisits,
   selectEntryOnlyVisits,
-  selectReturnVisit,
   selectVisit,
   selectVisitHistory,
   updateNextVisit,
@@ -15,30 +14,16 @@ import {
 import { assertNotFuture } from '@/domain/activity';
 import type { Day, LocalDateTime } from '@/domain/dates';
 import { parseInput } from '@/domain/validation';
-import {
-  getRemainingNextVisit,
-  toNextVisitAt,
-  type Visit,
-  type VisitInput,
-  visitSchema,
-} from '@/domain/visits';
+import { toNextVisitAt, type Visit, type VisitInput, visitSchema } from '@/domain/visits';
 import { commitChange, getToday, type ServiceContext } from '@/services/context';
 
-export async function clearFulfilledNextVisit(
-  transaction: Database,
-  visit: Pick<Visit, 'returnVisitId' | 'date' | 'outcome'>,
-): Promise<void> {
-  const nextVisitAt = (await selectReturnVisit(transaction, visit.returnVisitId))?.nextVisitAt ?? null;
-  if (getRemainingNextVisit(nextVisitAt, visit) !== nextVisitAt)
-    await updateNextVisit(transaction, visit.returnVisitId, null);
-}
+import { reconcileNextVisit } from './nextVisits';
 
 async function recordVisit(
   context: ServiceContext,
   transaction: Database,
   visit: Pick<Visit, 'returnVisitId' | 'date' | 'outcome' | 'note'>,
 ): Promise<string> {
-  await clearFulfilledNextVisit(transaction, visit);
   // A visit that an entry already created takes the details, so it counts once.
   const [entryVisit] = visit.outcome === 'visited' ? await selectEntryOnlyVisits(transaction, visit) : [];
   if (entryVisit) {
@@ -66,13 +51,21 @@ export async function saveVisit(
       await updateVisit(transaction, previous.id, { ...fields, entryId, isEntryOnly: 0 });
     }
     const id = previous?.id ?? (await recordVisit(context, transaction, { ...fields, returnVisitId }));
+    await reconcileNextVisit(transaction, returnVisitId, {
+      previous: previous ?? undefined,
+      current: fields,
+    });
     if (nextVisit) await updateNextVisit(transaction, returnVisitId, toNextVisitAt(nextVisit));
     return id;
   });
 }
 
 export function deleteVisit(context: ServiceContext, visitId: string): Promise<void> {
-  return commitChange(context, ['visits'], (transaction) => deleteVisitRow(transaction, visitId));
+  return commitChange(context, ['visits', 'returnVisits'], async (transaction) => {
+    const previous = await selectVisit(transaction, visitId);
+    await deleteVisitRow(transaction, visitId);
+    if (previous) await reconcileNextVisit(transaction, previous.returnVisitId, { previous });
+  });
 }
 
 /** Reverts a visit that was just recorded without a note, and restores the appointment that it fulfilled. */

@@ -14,6 +14,12 @@ test('a due visit shows on Home, is recorded in two taps, and can be undone', as
   await app.tap('Not at home');
   await expect(app.getText('Recorded as not at home')).toBeVisible();
   await app.expectValues({ 'Return visits': 0 });
+
+  await app.tap('Record a visit: Ana Reis');
+  await app.tap('Add a note or the next date');
+  await expect(app.getField('Next visit')).toHaveValue('');
+  await app.tap('Not at home', 'radio');
+  await expect(app.getField('Next visit')).toHaveValue('2027-01-12');
 });
 
 test('a person is searched, edited, visited and deleted', async ({ app }) => {
