@@ -17,6 +17,7 @@ export const reports = {
     hoursWithCarry: '{{hours, number}} ({{minutes, number}} min carried over)',
   },
   markParticipated: 'I shared in the ministry',
+  markParticipatedIn: 'I shared in {{month}}',
   markedParticipated: '{{month}} is marked as shared',
   participatedThisMonth: 'Shared this month',
   markSubmitted: 'Mark submitted',

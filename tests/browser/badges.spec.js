@@ -56,7 +56,7 @@ test('a publisher keeps a month streak, and reduced motion leaves the celebratio
   await app.tap('I shared in the ministry');
   await expect(app.getText('Shared this month')).toBeVisible();
   await app.callDevControl('setClock', '2027-01-10T10:00');
-  await app.tap('I shared in the ministry');
+  await app.tap('I shared in January');
   await app.tap('Goals', 'tab');
   await app.tap('Open the December report');
   await app.tap('I shared in the ministry');

@@ -29,6 +29,7 @@ test('acceptance 4: two studies are reported, shared in two taps and submitted i
 test('a publisher marks last month as shared, submits it and corrects it', async ({ app }) => {
   await app.onboard();
   await app.callDevControl('setClock', '2027-02-01T08:00');
+  await expect(app.getControl('I shared in February')).toBeVisible();
   await app.tap(/^Your January report is due/);
   await app.tap('I shared in the ministry');
   await app.expectValues({ 'Shared in the ministry': 'Yes' });
