@@ -35,6 +35,12 @@ export function ReturnVisitsScreen() {
       : formatRelativeDay(group, today);
   }
 
+  function openPersonForm() {
+    // A remaining query could filter the new person out of the list.
+    setSearchQuery('');
+    navigation.navigate('NewReturnVisit');
+  }
+
   return (
     <Screen
       title={t('visits.title')}
@@ -45,13 +51,7 @@ export function ReturnVisitsScreen() {
           <NotificationPermissionBanner />
         </>
       }
-      footer={
-        <Button
-          icon="person-add"
-          label={t('visits.add')}
-          onPress={() => navigation.navigate('NewReturnVisit')}
-        />
-      }
+      footer={<Button icon="person-add" label={t('visits.add')} onPress={openPersonForm} />}
     >
       <VirtualList
         query={peopleQuery}

@@ -13,7 +13,7 @@ import { Card, useShowToast } from '@/components/ui';
 import { MAX_DAILY_MINUTES } from '@/constants/limits';
 import { t } from '@/constants/text';
 import { ENTRY_KINDS, entrySchema } from '@/domain/activity';
-import { type Day, getMonthOf } from '@/domain/dates';
+import { type Day, formatMonth, getMonthOf } from '@/domain/dates';
 import { isFullTimeRole } from '@/domain/roles';
 import { useDeleteEntry, useSaveEntry } from '@/hooks/activity';
 import { useToday } from '@/hooks/core';
@@ -48,7 +48,13 @@ export function EntryForm({ entry, initialDate, timerMinutes }: EntryFormProps) 
     },
     async save(input) {
       await saveEntry(input, { entryId: entry?.id, isFromTimer: timerMinutes !== undefined });
-      showToast({ message: t('activity.editor.saved') });
+      const month = getMonthOf(input.date);
+      showToast({
+        message:
+          month === getMonthOf(today)
+            ? t('activity.editor.saved')
+            : t('activity.editor.savedIn', { month: formatMonth(month) }),
+      });
     },
   });
   const { control } = editor;

@@ -48,6 +48,7 @@ export const activity = {
     peopleHint: 'Each person you choose counts as visited on this day.',
     noPeople: 'Add the person you visited, and they will be chosen for this entry.',
     saved: 'Entry saved',
+    savedIn: 'Entry saved in {{month}}',
     delete: 'Delete entry',
     deleteTitle: 'Delete this entry?',
     deleteMessage: 'Its time and placements leave your totals. Its visits stay in each person’s history.',

@@ -65,6 +65,7 @@ test('a new publisher logs, sends and corrects three months across a year end', 
     'Placements: 2',
   ]);
   await app.logEntry({ Date: '2027-01-30', Minutes: 50 });
+  await expect(app.getText('Entry saved in January 2027')).toBeVisible();
   await app.tap('Report');
   await app.tap('Previous month');
   await expect(app.getText('Hours: sent 1 (10 min carried over), now 2')).toBeVisible();

@@ -26,6 +26,7 @@ test('a person is searched, edited, visited and deleted', async ({ app }) => {
   await app.onboard();
   await app.tap('All people');
   await app.addPerson('José Álvarez', { 'Next visit': '2027-01-16' });
+  await app.fillFields({ 'Search people': 'Mill Lane' });
   await app.addPerson('Mei Chen');
   await expect(app.getControl('Tomorrow', 'heading')).toBeVisible();
   await app.fillFields({ 'Search people': 'alvarez' });
