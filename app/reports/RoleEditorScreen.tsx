@@ -1,7 +1,9 @@
+import { useWatch } from 'react-hook-form';
+
 import type { RouteProps } from '@/app/navigation/screenTypes';
 import { ChoiceField, FormScreen, MonthField, useEditorForm } from '@/components/form';
 import { ROLE_OPTIONS } from '@/components/reports/roleOptions';
-import { ListCard, RecordScreen, SectionTitle, ValueRow } from '@/components/ui';
+import { Banner, ListCard, RecordScreen, SectionTitle, ValueRow } from '@/components/ui';
 import { t } from '@/constants/text';
 import { formatMonth } from '@/domain/dates';
 import { type MonthTotals, ROLE_SCOPES, roleChangeSchema } from '@/domain/reports';
@@ -15,6 +17,10 @@ function RoleForm({ totals: { month, role } }: { totals: MonthTotals }) {
     save: useSetRole(),
   });
   const { control } = editor;
+  const [selectedRole, selectedMonth, scope] = useWatch({ control, name: ['role', 'month', 'scope'] });
+  const laterChange = roleChanges.find(
+    (change) => change.month > selectedMonth && change.value !== selectedRole,
+  );
   return (
     <FormScreen title={t('reports.role.title')} editor={editor}>
       <ChoiceField
@@ -32,6 +38,15 @@ function RoleForm({ totals: { month, role } }: { totals: MonthTotals }) {
         hint={t('reports.role.hint')}
         options={ROLE_SCOPES.map((value) => ({ value, label: t(`reports.role.scopes.${value}`) }))}
       />
+      {scope === 'onward' && laterChange && (
+        <Banner
+          tone="warning"
+          message={t('reports.role.replacement', {
+            role: t(`common.roles.${laterChange.value}`),
+            month: formatMonth(laterChange.month),
+          })}
+        />
+      )}
       {roleChanges.length > 0 && (
         <>
           <SectionTitle title={t('reports.role.history')} />

@@ -60,6 +60,7 @@ export const reports = {
     scope: 'Applies to',
     scopes: { onward: 'From then on', month: 'That month only' },
     hint: 'Earlier months keep their role.',
+    replacement: 'This replaces your later roles, such as {{role}} from {{month}}.',
     history: 'Changes so far',
     since: 'From {{month}}',
   },

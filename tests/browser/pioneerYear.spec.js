@@ -28,6 +28,10 @@ test('a regular pioneer completes a service year, and moves to a new phone by ba
   await expectGoalProgress(1);
   await app.tap('Report');
   await app.tap('Carry minutes over', 'switch');
+  await app.tap('Previous month');
+  await app.tap('Your role Publisher');
+  await expect(app.getText('later roles, such as Regular pioneer from September 2026')).toBeVisible();
+  await app.tap('Back');
   await app.tap('Back');
   await submitReport('2026-10', { Hours: 43 }, { Hours: '49 (40 min carried over)' });
   await app.logEntry({ Hours: 2, Minutes: 30 });
