@@ -4,14 +4,18 @@ import { Button, PeriodStepper, QueryView, Screen, useActionRunner } from '@/com
 import { ReviewContent } from '@/components/yearReview/ReviewContent';
 import { t } from '@/constants/text';
 import { getMonthOf, getYearStartMonth } from '@/domain/dates';
+import { getDefaultReviewMonth } from '@/domain/yearReview';
 import { useToday } from '@/hooks/core';
 import { useSettings } from '@/hooks/settings';
 import { useShareYearReview, useYearReview } from '@/hooks/yearReview';
 
 export function YearReviewScreen() {
-  const currentMonth = getMonthOf(useToday());
-  const [selectedMonth, setSelectedMonth] = useState(currentMonth);
-  const startMonth = getYearStartMonth(selectedMonth, useSettings().data?.yearStartMonthNumber);
+  const today = useToday();
+  const settings = useSettings().data;
+  const [selectedMonth, setSelectedMonth] = useState(
+    getDefaultReviewMonth(today, settings?.onboardedDate ?? today),
+  );
+  const startMonth = getYearStartMonth(selectedMonth, settings?.yearStartMonthNumber);
   const reviewQuery = useYearReview(startMonth);
   const shareYearReview = useShareYearReview();
   const runAction = useActionRunner();
@@ -30,7 +34,7 @@ export function YearReviewScreen() {
           period="year"
           value={startMonth}
           onChange={setSelectedMonth}
-          maximumMonth={currentMonth}
+          maximumMonth={getMonthOf(today)}
         />
       }
       footer={

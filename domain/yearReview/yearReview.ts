@@ -5,7 +5,7 @@ import {
   calculateStreaks,
   groupAwards,
 } from '@/domain/badges';
-import { addMonths, getMonthOf, type Month } from '@/domain/dates';
+import { addMonths, type Day, getMonthOf, getReportingMonth, type Month } from '@/domain/dates';
 import type { MonthTotals } from '@/domain/reports';
 
 export const COUNT_METRICS = ['returnVisits', 'studies', 'placements', 'videos'] as const;
@@ -30,6 +30,12 @@ export interface YearReview {
   /** Measured inside the year. */
   streaks: BadgeOverview['streaks'];
   badges: BadgeAwards[];
+}
+
+/** Returns a month of the year that the review opens on. A year stays the default while its last month can be reported. */
+export function getDefaultReviewMonth(currentDate: Day, onboardedDate: Day): Month {
+  const reportingMonth = getReportingMonth(currentDate);
+  return reportingMonth < getMonthOf(onboardedDate) ? getMonthOf(currentDate) : reportingMonth;
 }
 
 /** For `hours` this is field and credit minutes, uncapped, as the bars show them. */

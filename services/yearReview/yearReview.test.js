@@ -1,3 +1,4 @@
+import { getDefaultReviewMonth } from '@/domain/yearReview';
 import { saveEntry } from '@/services/activity';
 import { awardBadges } from '@/services/badges';
 import { markParticipation, saveComment, saveManualTotals, saveReportTemplate } from '@/services/reports';
@@ -13,6 +14,17 @@ async function readSharedHtml(startMonth) {
   await shareYearReview(context, startMonth);
   return context.device.shares.at(-1).html;
 }
+
+test.each([
+  ['2027-09-20', '2027-08-31', '2027-08'],
+  ['2027-09-21', '2027-08-31', '2027-09'],
+  ['2027-09-02', '2027-09-01', '2027-09'],
+])(
+  'on %s, after onboarding on %s, the review opens on the year of %s',
+  (currentDate, onboardedDate, expectedMonth) => {
+    expect(getDefaultReviewMonth(currentDate, onboardedDate)).toBe(expectedMonth);
+  },
+);
 
 test('the totals, streaks and badges stop at the boundaries of the year', async () => {
   for (const date of ['2026-08-30', '2026-08-31', '2026-09-01', '2026-09-02', '2026-09-03'])
