@@ -83,7 +83,8 @@ export const goals = {
   forecast: {
     totals: { plan: 'Your plan brings you to {{amount}}', trend: 'At this rate you come to {{amount}}' },
     totalOnly: '{{total}}.',
-    metOn: '{{total}}, meeting the goal on {{date}}.',
+    // In some locales a date ends in a full stop, so it must not end the sentence.
+    metOn: '{{total}}, and on {{date}} you meet the goal.',
     shortPerWeek: '{{total}}. Add {{amount}} a week to meet the goal.',
     short: '{{total}}. Add {{amount}} more to meet the goal.',
   },

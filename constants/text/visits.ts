@@ -6,7 +6,7 @@ export const visits = {
   groups: { overdue: 'Overdue', none: 'No date' },
   study: 'Bible study',
   lastVisit: 'Last visit: {{date}}',
-  neverVisited: 'No visit recorded yet',
+  neverVisited: 'Not visited yet',
   overdueSince: 'Overdue: {{date}}',
   empty: {
     title: 'No return visits yet',

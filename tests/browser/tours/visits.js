@@ -9,7 +9,7 @@ export async function walkScreens({ app, isFull, captureScreen }) {
   await captureScreen('quick-visit');
   await app.tap('Close');
   await app
-    .getControl(/Last visit|No visit recorded/)
+    .getControl(/Last visit|Not visited yet/)
     .first()
     .click();
   await captureScreen('detail');
