@@ -73,6 +73,8 @@ export const roster = {
       'This row has more cells than the header. Put quotation marks around a name that contains a comma, or give every column a heading.',
     otherSeparator:
       'This row separates its cells differently from the header. Use the same separator in every row.',
+    groupBlocks:
+      'Each group is named only once, so it is not clear whether the members below belong to it. Give every row its group. If the cells are merged, import the Excel (.xlsx) file itself.',
     missingName: 'The name is missing. Add it or remove the row.',
     notAName:
       '“{{value}}” looks like a heading or a note, not a name. Remove the row, and put any groups and roles in their own columns.',

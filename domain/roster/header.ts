@@ -25,7 +25,7 @@ const TITLE_PATTERNS = {
 
 export type ColumnKind = keyof typeof TITLE_PATTERNS;
 const COLUMN_KINDS = Object.keys(TITLE_PATTERNS) as ColumnKind[];
-const NAME_KINDS = ['name', 'firstName', 'lastName'] as const;
+export const NAME_KINDS = ['name', 'firstName', 'lastName'] as const;
 
 export interface RosterHeader {
   rowIndex: number;

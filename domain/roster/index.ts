@@ -1,4 +1,5 @@
 export * from './header';
 export * from './importPlan';
+export * from './mergedCells';
 export * from './models';
 export * from './table';

@@ -16,6 +16,9 @@ const PIONEER_PATTERNS: [Role, RegExp][] = [
 /** Words that do not make a pioneer. Appointments are among them, since Sheaf does not store those. */
 const PUBLISHER_WORD =
   /^(pub|publ|publishers?|(un)?bapti[sz]ed|ubp|elder|ministerial|servant|ms|(in)?active|irregular|and)$/;
+const NAME_WITH_SUFFIX = /^(.*\S) ?(?:\(| [-–—] )([^()]+)\)?$/;
+/** Role abbreviations that are also first names. */
+const NICKNAME = /^(reg|pio)$/;
 const CHECKED_CELL = /^(x|y|yes|true|1|[✓✔✅]\ufe0f?)$/;
 const UNCHECKED_CELL = /^(n|no|false|0|none|null|n\/?a|[-–—]*)$/;
 
@@ -25,6 +28,13 @@ function parseRoleText(text: string): Role | null {
   if (words.length > 0 && (key === '' || key === 'p')) return 'publisher';
   if (key === 'regular' && words.includes('publisher')) return 'publisher';
   return PIONEER_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0] ?? null;
+}
+
+/** Splits "Ana Reis (RP)" and "Ana Reis - pioneer". Any other suffix stays part of the name. */
+export function splitRoleSuffix(text: string): { name: string; roleText?: string } {
+  const [, name, suffix = ''] = NAME_WITH_SUFFIX.exec(text) ?? [];
+  const role = NICKNAME.test(normalizeText(suffix)) ? null : parseRoleText(suffix);
+  return role && role !== 'publisher' ? { name, roleText: suffix } : { name: text };
 }
 
 /** Returns null when `cell` cannot be read as a value of a `kind` column. */

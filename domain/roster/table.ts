@@ -4,6 +4,7 @@ import { joinDetails, normalizeText } from '@/utils/text';
 
 import { cleanCell, countFilledCells, splitWords } from './cellText';
 import { type ColumnKind, findHeader, type RosterHeader, validateHeader } from './header';
+import { hasGroupBlocks } from './mergedCells';
 import {
   MAX_ROSTER_ROW_COUNT,
   type ParsedRoster,
@@ -11,7 +12,7 @@ import {
   type RosterMember,
   type RosterTable,
 } from './models';
-import { readRole } from './roleCells';
+import { readRole, splitRoleSuffix } from './roleCells';
 
 /** A phone number, a date or an e-mail address. */
 const PERSONAL_DETAIL = /\d(?:[ ()./-]{0,2}\d){6}|\S@\S+\.\S/;
@@ -54,7 +55,7 @@ function readMember(
     return { errorMessage: t('roster.errors.otherSeparator') };
   if (row.length > 1 && !columnKinds.some((kind) => kind && readCell(kind))) return null;
 
-  const name = readCell('name').replace(LIST_MARKER, '');
+  const { name, roleText } = splitRoleSuffix(readCell('name').replace(LIST_MARKER, ''));
   const displayName = composeName(name, readCell('firstName'), readCell('lastName'));
   if (!displayName) return { errorMessage: t('roster.errors.missingName') };
   const group = readCell('group');
@@ -63,7 +64,9 @@ function readMember(
   if (NON_NAME.test(normalizeText(displayName)))
     return { errorMessage: t('roster.errors.notAName', { value: displayName }) };
 
-  const result = readRole(row, columnKinds);
+  const result = roleText
+    ? readRole([roleText, ...row], ['role', ...columnKinds])
+    : readRole(row, columnKinds);
   return 'role' in result ? { displayName, group, role: result.role } : result;
 }
 
@@ -104,6 +107,7 @@ export function parseRosterTable(table: RosterTable): ParsedRoster {
       roster.validationErrors.push({ rowNumber: rowIndex + 1, message: result.errorMessage });
     else if (result) roster.members.push(result);
   }
+  if (hasGroupBlocks(roster.members)) return rejectRoster(t('roster.errors.groupBlocks'));
   const isEmpty = roster.members.length + roster.validationErrors.length === 0;
   return isEmpty ? rejectRoster(t('roster.errors.empty')) : roster;
 }

@@ -4,9 +4,11 @@ import path from 'node:path';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
+import writeExcelFile from 'write-excel-file/universal-single-thread';
 
 import { t } from '@/constants/text';
 import { ROLES } from '@/domain/roles';
+import { hasGroupBlocks } from '@/domain/roster';
 import { buildWorkbook } from '@/services/documents/workbook';
 import expectedMembers from '@/tests/fixtures/roster/expected.json';
 
@@ -65,6 +67,32 @@ describe('parseRosterFile', () => {
     expect(members[4999]).toEqual({ displayName: 'Ana Reis 4999', group: '3', role: 'regular_pioneer' });
   });
 
+  test('applies merged groups and surnames to the named rows of their ranges', async () => {
+    const createMergedCell = (value, rowSpan) => ({ value, rowSpan });
+    const data = [
+      [null, null, null, null, null],
+      [null, 'Group', 'Surname', 'First name', 'Notes'],
+      [null, createMergedCell('North', 4), createMergedCell('Reis', 2), 'Ana', null],
+      [null, null, null, 'Rui', null],
+      [null, null, createMergedCell('Chen', 2), createMergedCell('Mei', 2), 'first line'],
+      [null, null, null, null, 'second line'],
+      [null, null, 'Voss', 'Ida', null],
+    ];
+    const sheets = [
+      { sheet: 'Cover', data: [['2027']] },
+      { sheet: 'Roster', data },
+    ];
+    const bytes = new Uint8Array(await writeExcelFile(sheets).toArrayBuffer());
+    const { members, validationErrors } = await parseRosterFile({ fileName: 'a.xlsx', bytes });
+    expect(validationErrors).toEqual([]);
+    expect(members.map(({ displayName, group }) => [displayName, group])).toEqual([
+      ['Ana Reis', 'North'],
+      ['Rui Reis', 'North'],
+      ['Mei Chen', 'North'],
+      ['Ida Voss', ''],
+    ]);
+  });
+
   test('ignores formatting that reaches the last row and column', async () => {
     const bytes = appendSheetXml('<row r="1048576"><c r="XFD1048576" s="0"/></row>');
     expect((await parseRosterFile({ fileName: 'a.xlsx', bytes })).members).toEqual(expectedMembers);
@@ -74,6 +102,12 @@ describe('parseRosterFile', () => {
     ['Windows-1252', 'a.csv', () => readFixture('windows-1252.csv'), /not UTF-8.*CSV UTF-8/],
     ['UTF-16 with a BOM', 'a.txt', () => Buffer.from('\ufeffName\nAna', 'utf16le'), /not UTF-8/],
     ['UTF-16 without a BOM', 'a.txt', () => Buffer.from('Name\nAna', 'utf16le'), /not UTF-8/],
+    [
+      'groups that are each named once',
+      'a.csv',
+      () => strToU8('Group,Name\nNorth,Ana\n,Rui\n,Mei\nSouth,Ida\n,Tom\n,Eva'),
+      /named only once/,
+    ],
     ['an empty file', 'a.csv', () => new Uint8Array(), /no names/],
     ['the legacy Excel format', 'a.XLS', () => new Uint8Array(8), /cannot read \.XLS/],
     ['a truncated workbook', 'a.xlsx', () => readFixture('clean.xlsx').slice(0, 2000), /damaged/],
@@ -105,6 +139,10 @@ describe('parseRosterText', () => {
   test.each([
     ['Name\nReis, Ana', 'Reis, Ana', 'publisher'],
     ['1. Ana Reis', 'Ana Reis', 'publisher'],
+    ['Ana Reis (RP)', 'Ana Reis', 'regular_pioneer'],
+    ['Ana Reis-Lima - aux pioneer', 'Ana Reis-Lima', 'auxiliary_pioneer'],
+    ['Reginald Stone (Reg)', 'Reginald Stone (Reg)', 'publisher'],
+    ['John Smith (Jr)', 'John Smith (Jr)', 'publisher'],
     ['=1+1', '=1+1', 'publisher'],
     ['<b>Ana</b>', '<b>Ana</b>', 'publisher'],
     ['Name,Surname\nAna Reis,Reis', 'Ana Reis', 'publisher'],
@@ -167,7 +205,7 @@ describe('parseRosterText', () => {
     });
     fc.assert(
       fc.property(
-        fc.array(memberArbitrary, { minLength: 1 }),
+        fc.array(memberArbitrary, { minLength: 1 }).filter((members) => !hasGroupBlocks(members)),
         fc.shuffledSubarray(['NAME', 'group', 'Role', 'Phone'], { minLength: 4 }),
         formatArbitrary,
         fc.constantFrom('', '\ufeff', 'Members\n\n', 'Riverside, 2026; all groups\n'),
