@@ -14,6 +14,8 @@ const JOINT_SENDER = /@ and (i|me|myself)\b|\b(i|me|myself) and (my )?(\w+ )?@/;
 const VALUE_LINE = /^(\d[\d:.,]*|yes|no|none)$/i;
 /** A field of a form that is left blank, such as "Hours:" or "Bible studies: n/a". */
 const EMPTY_FIELD_LINE = /^[*_]?(hours|(bible )?studies)( \([^()]*\))?[*_]?:[-–—*_ ]*(n\/?a)?$/i;
+/** "Shared:" or "Shared in the ministry: ___". It is a list's title, or a question left unanswered. */
+const EMPTY_ANSWER_LINE = /^[*_]?(shared|participated)[a-z ]*[*_]?:[-–—*_ ]*$/i;
 
 export interface ParseContext {
   memberIndex: MemberIndex;
@@ -29,6 +31,7 @@ export interface Fragment {
   statement: Statement;
   isFirstPerson: boolean;
   origin: 'typed' | 'sheaf';
+  hasEmptyAnswer?: boolean;
 }
 
 type LinePart = Pick<Fragment, 'subject' | 'statement' | 'isFirstPerson'>;
@@ -156,7 +159,13 @@ export function listFragments(lines: string[], context: ParseContext): Fragment[
     if (!/\d/.test(line) && VALUE_LINE.test(lines[endLineIndex] ?? '')) line += ` ${lines[endLineIndex++]}`;
     if (EMPTY_FIELD_LINE.test(line)) line = '';
     for (const part of splitLine(line, context))
-      fragments.push({ ...part, startLineIndex, endLineIndex, origin: 'typed' });
+      fragments.push({
+        ...part,
+        startLineIndex,
+        endLineIndex,
+        origin: 'typed',
+        hasEmptyAnswer: EMPTY_ANSWER_LINE.test(line),
+      });
   }
   return fragments;
 }

@@ -82,6 +82,9 @@ function resolveFigures({
 
 function combineSegment({ fragments, heading, subject }: Segment): Statement {
   const statement = mergeStatements(fragments.map((fragment) => fragment.statement));
+  statement.isUncertain ||=
+    fragments.some(({ hasEmptyAnswer }) => hasEmptyAnswer) &&
+    !statement.figures.some(([, value]) => value > 0);
   if (!heading) return statement;
   return {
     ...statement,

@@ -84,7 +84,11 @@ function readParticipation(clause: string[]): boolean[] {
     words.some((word) => PARTICIPATION_WORDS.has(word)) ||
     precedingWords.some((word) => PAST_VERBS.has(word));
   const isAway = words[verbIndex] === 'out' && /^(of|sick|ill)$/.test(words[verbIndex + 1]);
-  return isStated && !isAway ? [true] : [];
+  if (!isStated || isAway) return [];
+  // "Went out for dinner" and "shared the photos" are not about the ministry.
+  const [, objectWord] =
+    /^(?:(?:for|to|an?|the|some) )+(\S+)/.exec(words.slice(verbIndex + 1).join(' ')) ?? [];
+  return isUnknownWord(objectWord) ? [true, false] : [true];
 }
 
 function readClause(words: string[]): Statement {

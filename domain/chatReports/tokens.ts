@@ -32,6 +32,7 @@ export function tokenize(line: string): Token[] {
     .replace(/\b([a-z]{3,9})[\d :-]{0,8}👍/gi, (match, word) =>
       MONTH_NUMBERS.has(word.toLowerCase()) ? `${match} yes` : match,
     )
+    .replace(/\[ ?\]/g, '☐')
     .replace(/&/g, ' and ')
     .match(TOKEN_PATTERN);
   return (sources ?? [])

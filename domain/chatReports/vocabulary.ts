@@ -73,9 +73,9 @@ export const AUXILIARY_WORDS = createWordSet('aux auxiliary auxillary auxilary a
 export const TENTATIVE_WORDS = createWordSet(
   'will going plan planning hoping next goal aim want if maybe think thinking should would yet later waiting missing ? ☐ ⬜ 👎 🚫',
 );
-/** The figures of a sentence with one of these may belong to other people, or add to an earlier report. */
+/** The figures of a sentence with one of these may belong to other people, or be a change to an earlier report. */
 export const QUALIFIER_WORDS = createWordSet(
-  'we us our both each sat accompanied more extra another add additional less',
+  'we us our both each sat accompanied more extra another add additional less fewer stopped lost cancelled canceled',
 );
 /** With one of these, credit may be part of the hours: "61 hours including 10 credit". */
 export const INCLUSION_WORDS = createWordSet('including includes included incl inc which them total');
