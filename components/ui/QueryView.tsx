@@ -1,10 +1,12 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { t } from '@/constants/text';
 import type { QueryState } from '@/hooks/core';
 
 import { Screen } from './Screen';
 import { EmptyState, ErrorState, LoadingState } from './States';
+
+const CLOSE_DURATION_MS = 400;
 
 /** Renders the loading or error state of `query`, or `children` with its data. */
 export function QueryView<Data>({
@@ -28,9 +30,15 @@ export function RecordScreen<Data>({
   query: QueryState<Data | null>;
   children(data: Data): ReactNode;
 }) {
-  // The last record stays rendered while the screen closes after a deletion.
+  // A deleted record stays rendered only for as long as its own screen takes to close.
   const [record, setRecord] = useState(query.data);
   if (query.data && query.data !== record) setRecord(query.data);
+  const isMissing = query.data === null;
+  useEffect(() => {
+    if (!isMissing) return;
+    const timeoutId = setTimeout(() => setRecord(null), CLOSE_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isMissing]);
   if (record) return children(record);
   return (
     <Screen title={title}>

@@ -86,4 +86,11 @@ test('a keeper completes, double-books, shares, moves and deletes assignments', 
   await app.tap('Delete');
   await pollScheduledTimes(app, 'assignment').not.toContain('2027-01-16 19:30:00');
   await expect(app.getText('Microphones')).toBeHidden();
+
+  await app.tap(/^Following up.*Sun 17 Jan/);
+  await app.tap(`${memberName} Member`);
+  await app.tap('Erase member');
+  await app.tap('Delete');
+  await expect(app.getText('This record was deleted')).toBeVisible();
+  await expect(app.getText(memberName)).toHaveCount(0);
 });
