@@ -45,4 +45,4 @@ const variants = StyleSheet.create({
   small: { fontFamily: FONT_FAMILIES.semibold, fontSize: 12, lineHeight: 16 },
 });
 
-const styles = StyleSheet.create({ flexible: { flex: 1 } });
+const styles = StyleSheet.create({ flexible: { flex: 1, minWidth: 0 } });

@@ -35,8 +35,12 @@ export function EmptyState({
       <AppText color="secondaryText" align="center" style={styles.message}>
         {message}
       </AppText>
-      {action && <Button {...action} />}
-      {children}
+      {action || children ? (
+        <Column style={styles.controls}>
+          {action && <Button {...action} />}
+          {children}
+        </Column>
+      ) : null}
     </Column>
   );
 }
@@ -70,4 +74,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   message: { maxWidth: 340 },
+  controls: { width: '100%', maxWidth: 280, marginTop: SPACING.sm },
 });

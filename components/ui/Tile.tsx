@@ -43,7 +43,7 @@ export function Tile({ icon, label, value, tone = 'accent', onPress }: TileProps
 const styles = StyleSheet.create({
   cell: { flex: 1 },
   card: { flexGrow: 1, gap: 0, paddingVertical: SPACING.md, paddingHorizontal: SPACING.sm },
-  // At the largest text size, a long word needs the card's right padding too.
-  label: { marginRight: -SPACING.sm },
+  // At the largest text size, a long word needs part of the card's right padding.
+  label: { marginRight: -SPACING.xs },
   figure: { justifyContent: 'space-between' },
 });

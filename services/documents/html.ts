@@ -42,6 +42,7 @@ const PRINT_CSS = `
   h1 { margin: 0 0 16px; padding-bottom: 8px; border-bottom: 3px solid ${colors.gold}; font-size: 24px; }
   h1, h2 { color: ${colors.accent}; break-after: avoid; }
   h2 { margin: 20px 0 8px; font-size: 17px; }
+  h1, h2, p, td { overflow-wrap: anywhere; }
   section, tr { break-inside: avoid; }
   table { width: 100%; border-collapse: collapse; }
   th, td { padding: 4px 8px; border-bottom: 1px solid ${colors.divider}; text-align: left; }
