@@ -72,7 +72,9 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: 'Sheaf attaches the territory maps that you choose.',
-        cameraPermission: false,
+        // The module links the camera API, so App Store Connect rejects an upload without this text (ITMS-90683).
+        cameraPermission:
+          'Sheaf never opens the camera. Territory maps come from the photos that you choose.',
         microphonePermission: false,
       },
     ],

@@ -4,6 +4,7 @@ const UNUSED_PERMISSIONS = [
   // Expo's project template
   'android.permission.SYSTEM_ALERT_WINDOW',
   // The file, image and screen capture modules. The system pickers need none of these.
+  'android.permission.CAMERA',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.READ_MEDIA_IMAGES',
   'android.permission.WRITE_EXTERNAL_STORAGE',
