@@ -2,7 +2,7 @@ import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 import { completeOnboarding } from '@/services/settings';
-import { createArchive, createBackupContext, createByteSource, PASSPHRASE } from '@/tests/support/backup';
+import { createArchive, createBackupContext, createByteSource } from '@/tests/support/backup';
 import { pressControl } from '@/tests/support/renderApp';
 import { createTestPlatform } from '@/tests/support/testContext';
 
@@ -12,7 +12,7 @@ test('a build without Firebase settings says so, restores a file from Onboarding
   const { platform, device } = createTestPlatform();
   const dispose = jest.fn(async () => {});
   device.pickedDocument = {
-    ...createByteSource(await createArchive(source)),
+    ...createByteSource(await createArchive(source, "Ruth's barley")),
     fileName: 'test.sheaf',
     dispose,
   };
@@ -22,7 +22,8 @@ test('a build without Firebase settings says so, restores a file from Onboarding
   expect(await screen.findByText(/has no online backup/)).toBeOnTheScreen();
   await userEvent.press(screen.getByText('Restore from a file'));
   await pressControl('Choose a backup file');
-  await userEvent.paste(await screen.findByLabelText('Backup passphrase'), PASSPHRASE);
+  // iOS curls the apostrophe while the passphrase is revealed.
+  await userEvent.paste(await screen.findByLabelText('Backup passphrase'), 'Ruth’s barley');
   await userEvent.press(screen.getByLabelText('Open backup'));
   await pressControl('Restore my records');
   await pressControl('Not now');

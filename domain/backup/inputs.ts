@@ -21,10 +21,24 @@ const emailSchema = z
   .trim()
   .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: t('backup.accountErrors.invalidEmail') }));
 
-export const passphraseInputSchema = z.object({ passphrase: secretSchema });
+/**
+ * Reverses iOS Smart Punctuation, which applies only while a field is revealed and which React Native cannot
+ * turn off. Otherwise the same keystrokes would derive different keys.
+ */
+function revertSmartPunctuation(text: string): string {
+  return text
+    .replace(/[‘’‚]/g, "'")
+    .replace(/[“”„]|«\u00a0?|\u00a0?»/g, '"')
+    .replaceAll('—', '--');
+}
+
+export const passphraseInputSchema = z.object({ passphrase: secretSchema.overwrite(revertSmartPunctuation) });
 
 export const newPassphraseInputSchema = z
-  .object({ passphrase: newSecretSchema, confirmation: z.string() })
+  .object({
+    passphrase: newSecretSchema.overwrite(revertSmartPunctuation),
+    confirmation: z.string().overwrite(revertSmartPunctuation),
+  })
   .refine(({ passphrase, confirmation }) => passphrase === confirmation, {
     path: ['confirmation'],
     error: t('backup.validation.mismatch'),

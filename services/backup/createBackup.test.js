@@ -148,6 +148,18 @@ test('invalid passphrases and account refusals name their field', async () => {
   ).rejects.toMatchObject({ fieldName: 'email' });
 });
 
+test.each([
+  ['God’s “good” news—today', `God's "good" news--today`],
+  ['„gute“ ‚Botschaft‘', `"gute" 'Botschaft'`],
+  ['la «\u00a0bonne\u00a0» nouvelle ', 'la "bonne" nouvelle '],
+])('the key derives from the keystrokes of %s', async (passphrase, keystrokes) => {
+  const deriveSpy = jest.spyOn(platform.cryptography, 'deriveKey');
+  for (const confirmation of [passphrase, keystrokes]) {
+    await saveFile(true, { passphrase, confirmation });
+    expect(Buffer.from(deriveSpy.mock.lastCall[0]).toString()).toBe(keystrokes);
+  }
+});
+
 test('with the lock on, a backup and a restore each need a successful prompt', async () => {
   await getLockController(platform).saveSetting(true);
   device.authenticationResults = ['failed', 'cancelled', 'failed'];
