@@ -134,6 +134,22 @@ test('a file counts as a backup only when the user says that it was saved', asyn
   expect((await readStatus()).lastBackupAt).toBe(device.currentTime.toISOString());
 });
 
+test('a file that is ready under the lock is shared only after the unlock', async () => {
+  const lock = getLockController(platform);
+  let backup;
+  await new Promise((resolve) => {
+    backup = backUpToFile(context, INPUT, {
+      confirmSaved: async () => true,
+      onProgress: ({ ratio }) => (ratio === 1 ? resolve() : lock.lockNow()),
+    });
+  });
+  await Promise.race([backup, delay(200)]);
+  expect(device.shares).toEqual([]);
+  await lock.unlock();
+  await backup;
+  expect(device.shares).toHaveLength(1);
+});
+
 test('invalid passphrases and account refusals name their field', async () => {
   await expect(
     saveFile(true, { passphrase: '🌾'.repeat(7), confirmation: '🌾'.repeat(7) }),

@@ -6,7 +6,7 @@ import { parseInput } from '@/domain/validation';
 import { type BackupRecord, BackupStoreError } from '@/platform/backup';
 import type { ByteSource } from '@/platform/files';
 import { commitChange, getTimestamp, getToday, type ServiceContext } from '@/services/context';
-import { confirmIdentity } from '@/services/lock';
+import { confirmIdentity, waitUntilUnlocked } from '@/services/lock';
 import { withSharedPath } from '@/services/sharing/temporaryFiles';
 
 import { deleteBackup, getCloudBackup } from './account';
@@ -59,6 +59,8 @@ export function backUpToFile(
     const baseName = t('backup.create.fileName', { date: getToday(context) });
     await withSharedPath(platform, { baseName, extension: 'sheaf' }, async (path) => {
       await writeArchive(context, path, passphrase, options);
+      // The system draws its share sheet above the lock screen.
+      await waitUntilUnlocked(platform);
       await platform.sharing.shareFile(path, 'application/octet-stream');
     });
     return (await confirmSaved()) ? { fileHandle: null } : null;
