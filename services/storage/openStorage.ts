@@ -24,6 +24,8 @@ async function resolveKeyRecord(platform: Platform): Promise<KeyRecord> {
   const databaseNames = await listEncryptedDatabases(platform);
   if (databaseNames.length > 0 && !(record && databaseNames.includes(record.databaseName)))
     throw new StorageError('keyMissing', `The secure store has no key for ${databaseNames.join(', ')}`);
+  // On iOS the secure store outlives the app. Whoever reinstalls it must not inherit the account's session.
+  if (record && databaseNames.length === 0) await platform.backup?.account.eraseSession();
   if (!record) {
     // The key is stored first, so that an interruption never leaves a database without one.
     record = await createKeyRecord(platform);

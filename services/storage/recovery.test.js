@@ -138,3 +138,14 @@ test('a key that a full disk kept only in memory is written to disk before recor
   for (const [key, value] of setItem.mock.calls) device.secrets.set(key, value);
   expect(await listPersonLabels(await launchStorage(newPlatform))).toEqual(['Ben']);
 });
+
+test('the account session survives a launch, but not a reinstall that keeps the secure store', async () => {
+  const { account } = platform.backup;
+  const user = await account.createAccount('ana@example.com', 'sign-in password');
+  await executeStatement(sql`SELECT 1`);
+  expect(await account.getCurrentUser()).toEqual(user);
+
+  await platform.files.deletePath('documents/SQLite');
+  await executeStatement(sql`SELECT 1`);
+  expect(await account.getCurrentUser()).toBeNull();
+});
