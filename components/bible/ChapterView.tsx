@@ -42,6 +42,9 @@ export function ChapterView({ book, chapter, verses, initialVerse }: Chapter & {
         ref={scrollViewRef}
         onScroll={handleScroll}
         scrollEventThrottle={100}
+        // Android's throttle can drop the last scroll event.
+        onScrollEndDrag={handleScroll}
+        onMomentumScrollEnd={handleScroll}
         contentContainerStyle={styles.content}
       >
         {verses.map((verse) => (
