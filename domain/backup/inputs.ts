@@ -25,14 +25,14 @@ const emailSchema = z
  * Reverses iOS Smart Punctuation, which applies only while a field is revealed and which React Native cannot
  * turn off. Otherwise the same keystrokes would derive different keys.
  */
-function revertSmartPunctuation(text: string): string {
+export function revertSmartPunctuation(text: string): string {
   return text
     .replace(/[‘’‚]/g, "'")
     .replace(/[“”„]|«\u00a0?|\u00a0?»/g, '"')
     .replaceAll('—', '--');
 }
 
-export const passphraseInputSchema = z.object({ passphrase: secretSchema.overwrite(revertSmartPunctuation) });
+export const passphraseInputSchema = z.object({ passphrase: secretSchema });
 
 export const newPassphraseInputSchema = z
   .object({

@@ -1,6 +1,7 @@
 import { t } from '@/constants/text';
 import { backupStatusStore, type RowCounts, selectRowCounts } from '@/db/backup';
 import { MIGRATIONS } from '@/db/migrations';
+import { BackupError, revertSmartPunctuation } from '@/domain/backup';
 import type { ByteSource } from '@/platform/files';
 import { commitChange, DATA_TOPICS } from '@/services/context';
 import { createImageBatch, deleteUnreferencedImageFiles } from '@/services/images';
@@ -45,10 +46,21 @@ export async function restoreArchive(
   const createReporter = (step: BackupStep) => createProgressReporter(platform, step, options);
   await createReporter('verifying')(0);
   const header = await readHeader(source, migrations.length);
-  const parameters = await deriveCipherParameters(platform, header, passphrase);
-  const startPass = (step: BackupStep) =>
-    createPlaintextReader(platform, source, parameters, createReporter(step));
-  const entries = await readVerifiedDirectory(startPass('verifying'));
+
+  async function verifyArchive(candidatePassphrase: string) {
+    const parameters = await deriveCipherParameters(platform, header, candidatePassphrase);
+    const startPass = (step: BackupStep) =>
+      createPlaintextReader(platform, source, parameters, createReporter(step));
+    return { startPass, entries: await readVerifiedDirectory(startPass('verifying')) };
+  }
+
+  // The format allows any passphrase, so the exact text is tried before the keyboard's substitutions are undone.
+  const { startPass, entries } = await verifyArchive(passphrase).catch((error) => {
+    const plainPassphrase = revertSmartPunctuation(passphrase);
+    const isWrongKey = error instanceof BackupError && error.code === 'cannotDecrypt';
+    if (!isWrongKey || plainPassphrase === passphrase) throw error;
+    return verifyArchive(plainPassphrase);
+  });
   checkDirectory(entries);
   await assertFreeSpace(platform, calculateSum(entries.map((entry) => entry.sizeBytes)));
 

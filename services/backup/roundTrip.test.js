@@ -112,6 +112,18 @@ test('restoreArchive reproduces every feature, a multi-chunk image and the prefe
   expect((await target.platform.sql.listDatabases()).filter((name) => /^records/.test(name))).toHaveLength(1);
 });
 
+test.each(['Ruth’s barley', "Ruth's barley"])(
+  'a passphrase with a curly apostrophe opens an archive keyed with %s',
+  async (archivePassphrase) => {
+    const source = await createBackupContext('Ana');
+    const target = await createBackupContext();
+    await restoreBytes(target, await createArchive(source, archivePassphrase), {
+      passphrase: 'Ruth’s barley',
+    });
+    expect(await dumpData(target)).toEqual(await dumpData(source));
+  },
+);
+
 test('an archive omits derived tables, device tables and keys, and a restore keeps device settings', async () => {
   const context = await createBackupContext('Ana');
   await insertRows(context.database, 'deviceSettings', [{ key: 'local', value: '{}' }]);
