@@ -18,7 +18,8 @@ export function ModuleTabBar({ state, navigation, insets }: BottomTabBarProps) {
       onLayout={(event) => reportLayout?.(event.nativeEvent.layout)}
       style={[
         styles.bar,
-        { backgroundColor: colors.surface, borderTopColor: colors.divider, paddingBottom: insets.bottom },
+        { backgroundColor: colors.surface, borderTopColor: colors.divider },
+        { paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: insets.bottom },
       ]}
     >
       <View role="tablist" style={styles.tabs}>

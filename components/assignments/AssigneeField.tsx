@@ -25,7 +25,7 @@ export function AssigneeField({ control, name, label, members, excludedId }: Ass
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
-    <Field label={label} errorMessage={fieldState.error?.message}>
+    <Field label={label} focusRef={field.ref} errorMessage={fieldState.error?.message}>
       <ListCard>
         <ListRow
           icon="person-add"

@@ -40,7 +40,7 @@ export function DateTimeField<Values extends FieldValues>({
   }
 
   return (
-    <Field {...fieldProps} errorMessage={fieldState.error?.message}>
+    <Field {...fieldProps} focusRef={field.ref} errorMessage={fieldState.error?.message}>
       <Row gap="xs" align="flex-start">
         <Column isFlexible>
           <DateTimeInput

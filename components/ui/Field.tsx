@@ -1,8 +1,10 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, type Ref, useImperativeHandle, useRef } from 'react';
+import type { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
+import { useScrollToView } from './ScrollContent';
 
 export interface FieldProps {
   label: string;
@@ -27,10 +29,20 @@ export function Field({
   hint,
   errorMessage,
   isFlexible,
+  focusRef,
   children,
-}: PropsWithChildren<FieldProps & { errorMessage?: string }>) {
+}: PropsWithChildren<
+  FieldProps & {
+    errorMessage?: string;
+    /** For a control that cannot take focus: `focus` scrolls to it. A form calls it on its first invalid field. */
+    focusRef?: Ref<{ focus(): void }>;
+  }
+>) {
+  const viewRef = useRef<View>(null);
+  const scrollToView = useScrollToView();
+  useImperativeHandle(focusRef, () => ({ focus: () => scrollToView?.(viewRef.current) }));
   return (
-    <Column gap="xs" isFlexible={isFlexible}>
+    <Column ref={viewRef} collapsable={false} gap="xs" isFlexible={isFlexible}>
       <AppText variant="label" color="secondaryText">
         {label}
       </AppText>

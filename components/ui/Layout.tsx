@@ -1,8 +1,9 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ComponentPropsWithRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
-interface LayoutProps extends ViewProps {
+interface LayoutProps extends ComponentPropsWithRef<typeof View> {
   gap?: keyof typeof SPACING | 'none';
   isFlexible?: boolean;
 }

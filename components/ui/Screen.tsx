@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type PropsWithChildren, type ReactNode, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/constants/text';
@@ -13,6 +13,7 @@ import { useTheme } from '@/hooks/preferences';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { ScrollContent } from './ScrollContent';
 import { useToastClearance } from './Toast';
 
 export interface ScreenProps {
@@ -87,16 +88,13 @@ export function Screen({
           </Column>
         ) : null}
         {isScrollable ? (
-          <KeyboardAwareScrollView
+          <ScrollContent
             bottomOffset={footerHeight + SPACING.xl}
             extraKeyboardSpace={-keyboardOffset}
-            // A hardware keyboard can scroll content without controls only if the region takes focus.
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.scrollContent]}
+            contentStyle={[styles.column, styles.scrollContent]}
           >
             {children}
-          </KeyboardAwareScrollView>
+          </ScrollContent>
         ) : (
           <View style={[styles.fill, !isFullWidth && styles.column]}>{children}</View>
         )}
@@ -129,7 +127,7 @@ const styles = StyleSheet.create({
   header: { minHeight: 64, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   headerSide: { minWidth: MIN_TOUCH_SIZE },
   toolbar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-  scrollContent: { flexGrow: 1, padding: SPACING.lg, gap: SPACING.md },
+  scrollContent: { padding: SPACING.lg, gap: SPACING.md },
   footer: { borderTopWidth: 1 },
   footerContent: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

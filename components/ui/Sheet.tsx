@@ -39,7 +39,9 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: s
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
       >
-        <BottomSheetScrollView>
+        <BottomSheetScrollView
+          contentContainerStyle={{ paddingLeft: insets.left, paddingRight: insets.right }}
+        >
           <Column
             role="dialog"
             aria-label={title}

@@ -15,8 +15,11 @@ test('a cart with weekly slots is added, edited and deleted', async ({ app, page
   await app.tap('Add a slot');
   await app.tap('Tue', 'radio');
   await app.fillFields({ Starts: '14:00', Ends: '14:00', 'Assigned to': 'Inês Reis' });
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.getField('Name').scrollIntoViewIfNeeded();
+  await expect(app.getField('Ends')).not.toBeInViewport();
   await app.tap('Save');
-  await expect(app.getText('A slot must end after it starts.')).toBeVisible();
+  await expect(app.getText('A slot must end after it starts.')).toBeInViewport();
   await app.fillFields({ Starts: '12:30' });
   await expect(app.getText('A slot must end after it starts.')).toBeHidden();
   await app.tap('Add a slot');
