@@ -65,6 +65,8 @@ const config: ExpoConfig = {
     './plugins/withoutUnusedPermissions',
     // Otherwise a release also registers the development client's URL scheme.
     ['expo-dev-client', { addGeneratedScheme: !isReleaseBuild }],
+    // Without the scene life cycle, an app that Xcode 27 builds is terminated at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-sqlite', { useSQLCipher: true, enableFTS: true }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission }],
     ['expo-local-authentication', { faceIDPermission }],

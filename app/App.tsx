@@ -35,7 +35,8 @@ export function App({ platform }: { platform: Platform }) {
     <PlatformContext value={platform}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <KeyboardProvider>
+          {/* Preloading focuses a hidden field on iOS, which can flash the keyboard at launch. */}
+          <KeyboardProvider preload={false}>
             <ThemeProvider>
               <StatusBar style="light" />
               <LockGate>

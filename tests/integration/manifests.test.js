@@ -66,6 +66,10 @@ test('iOS has no entitlement, background mode, file sharing, update check or arb
   expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
 });
 
+test('iOS adopts the scene life cycle', () => {
+  expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest.UISceneConfigurations');
+});
+
 test('Android excludes every domain from cloud backup and device transfer', async () => {
   expect(application.$).toMatchObject({
     'android:allowBackup': 'false',
