@@ -1,6 +1,6 @@
 import { t } from '@/constants/text';
 
-import { countFilledCells, splitWords } from './cellText';
+import { cleanCell, countFilledCells, splitWords } from './cellText';
 import type { RosterTable } from './models';
 
 /** The header must be among this many rows, empty ones aside. */
@@ -67,6 +67,16 @@ export function findHeader(table: RosterTable): RosterHeader | null {
     if (header && header.score > (bestHeader?.score ?? 0)) bestHeader = header;
   }
   return bestHeader;
+}
+
+/** A list made for printing repeats its header on each page. */
+export function isRepeatedHeader(table: RosterTable, rowIndex: number, header: RosterHeader): boolean {
+  const normalizeTitle = (title?: string) => splitWords(cleanCell(title)).join('');
+  return header.columnKinds.every(
+    (kind, columnIndex) =>
+      !kind ||
+      normalizeTitle(table[rowIndex][columnIndex]) === normalizeTitle(table[header.rowIndex][columnIndex]),
+  );
 }
 
 /** Returns the message for a header that is ambiguous or incomplete, or null. */

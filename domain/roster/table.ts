@@ -3,7 +3,7 @@ import { t } from '@/constants/text';
 import { joinDetails, normalizeText } from '@/utils/text';
 
 import { cleanCell, countFilledCells, splitWords } from './cellText';
-import { type ColumnKind, findHeader, type RosterHeader, validateHeader } from './header';
+import { type ColumnKind, findHeader, isRepeatedHeader, type RosterHeader, validateHeader } from './header';
 import { hasGroupBlocks } from './mergedCells';
 import {
   MAX_ROSTER_ROW_COUNT,
@@ -44,7 +44,8 @@ function readMember(
   columnKinds: RosterHeader['columnKinds'],
 ): RosterMember | { errorMessage: string } | null {
   const readCell = (kind: ColumnKind) => cleanCell(row[columnKinds.indexOf(kind)]);
-  if (TOTAL_ROW.test(normalizeText(row.find((cell) => cell.trim()) ?? ''))) return null;
+  const firstCell = row.find((cell) => cell.trim()) ?? '';
+  if ([firstCell, readCell('name')].some((cell) => TOTAL_ROW.test(normalizeText(cell)))) return null;
   if (countFilledCells(row.slice(columnKinds.length)) > 0)
     return { errorMessage: t('roster.errors.extraCells') };
 
@@ -98,10 +99,8 @@ export function parseRosterTable(table: RosterTable): ParsedRoster {
   if (headerError) return rejectRoster(headerError, header.rowIndex + 1);
 
   const roster: ParsedRoster = { members: [], validationErrors: [] };
-  const headerText = table[header.rowIndex]?.join('');
   for (const rowIndex of rowIndexes) {
-    // A list made for printing repeats its header on each page.
-    if (table[rowIndex].join('') === headerText) continue;
+    if (foundHeader && isRepeatedHeader(table, rowIndex, foundHeader)) continue;
     const result = readMember(table[rowIndex], header.columnKinds);
     if (result && 'errorMessage' in result)
       roster.validationErrors.push({ rowNumber: rowIndex + 1, message: result.errorMessage });

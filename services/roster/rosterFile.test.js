@@ -143,6 +143,8 @@ describe('parseRosterText', () => {
     ['Ana Reis-Lima - aux pioneer', 'Ana Reis-Lima', 'auxiliary_pioneer'],
     ['Reginald Stone (Reg)', 'Reginald Stone (Reg)', 'publisher'],
     ['John Smith (Jr)', 'John Smith (Jr)', 'publisher'],
+    ['Name,Role\nAna Reis,RP\nNAME, role', 'Ana Reis', 'regular_pioneer'],
+    ['RP,Name\nx,Ana Reis\n1,Total: 1', 'Ana Reis', 'regular_pioneer'],
     ['=1+1', '=1+1', 'publisher'],
     ['<b>Ana</b>', '<b>Ana</b>', 'publisher'],
     ['Name,Surname\nAna Reis,Reis', 'Ana Reis', 'publisher'],
