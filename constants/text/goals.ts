@@ -84,7 +84,7 @@ export const goals = {
     totals: { plan: 'Your plan brings you to {{amount}}', trend: 'At this rate you come to {{amount}}' },
     totalOnly: '{{total}}.',
     // In some locales a date ends in a full stop, so it must not end the sentence.
-    metOn: '{{total}}, and on {{date}} you meet the goal.',
+    metOn: '{{total}} (goal met on {{date}}).',
     shortPerWeek: '{{total}}. Add {{amount}} a week to meet the goal.',
     short: '{{total}}. Add {{amount}} more to meet the goal.',
   },

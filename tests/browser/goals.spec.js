@@ -49,7 +49,7 @@ test('a pioneer starts mid-year, plans a week and adds days away', async ({ app,
   await expect(app.getText('Your plan brings you to 320 h. Add 8 h 4 min a week')).toBeVisible();
   await app.tap('Fit my plan to this goal');
   await app.expectValues({ Tuesday: '6 h', Saturday: '6 h' });
-  await expect(app.getText('600 h, and on 31 Aug you meet the goal.')).toBeVisible();
+  await expect(app.getText('600 h (goal met on 31 Aug).')).toBeVisible();
   await app.tap(/^Add days away/);
   await app.fillFields({ 'First day': '2027-03-01', 'Last day': '2027-03-07' });
   await app.tap('Add');
@@ -59,7 +59,7 @@ test('a pioneer starts mid-year, plans a week and adds days away', async ({ app,
   await page.reload();
   await expect(app.getText('12 h 6 min a week gets you to 600 hours.')).toBeVisible();
   await app.tap('600 hours a year: 30%');
-  await expect(app.getText('600 h, and on 31 Aug you meet the goal.')).toBeVisible();
+  await expect(app.getText('600 h (goal met on 31 Aug).')).toBeVisible();
 });
 
 test('charts show a tapped value for any metric and period, and the calendar opens a day', async ({
