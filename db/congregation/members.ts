@@ -68,12 +68,15 @@ export async function selectMembers(database: Database): Promise<Member[]> {
   return rows.map(toMember);
 }
 
+/** The `endMonth` that `derivedRosterCounts` stores for a null `membershipEndMonth`. */
+const OPEN_END_MONTH = '9999-12';
+
 export function countMembers(database: Database) {
   return database
-    .selectFrom('members')
+    .selectFrom('derivedRosterCounts')
     .select([
-      sql<number>`count(*) - count(membershipEndMonth)`.as('currentMemberCount'),
-      sql<number>`count(membershipEndMonth)`.as('archivedMemberCount'),
+      sql<number>`total(memberCount) FILTER (WHERE endMonth = ${OPEN_END_MONTH})`.as('currentMemberCount'),
+      sql<number>`total(memberCount) FILTER (WHERE endMonth <> ${OPEN_END_MONTH})`.as('archivedMemberCount'),
     ])
     .executeTakeFirstOrThrow();
 }

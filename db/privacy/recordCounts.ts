@@ -1,3 +1,6 @@
+import type { RawBuilder } from 'kysely';
+
+import { buildRosterCondition } from '@/db/congregation';
 import { sql } from '@/db/kysely';
 import { prepareQuery } from '@/db/queries';
 import type { Database, Schema } from '@/db/schema';
@@ -31,10 +34,24 @@ export interface RecordCount {
   recordCount: number;
 }
 
+/** `count(*)` reads and decrypts a whole index, so the largest tables are counted from their derived totals. */
+const DERIVED_COUNTS: Partial<Record<keyof Schema, RawBuilder<unknown>>> = {
+  activityEntries: sql`(select coalesce(sum(entryCount), 0) from derivedDayTotals)`,
+  visits: sql`(select coalesce(sum(visitCount), 0) from derivedDayTotals)`,
+  // `derivedReceivedCounts` omits the reports for months in which their member was not on the roster.
+  memberReports: sql`(select coalesce(sum(reportCount), 0) from derivedReceivedCounts) + (
+    select count(*) from members cross join memberReports on memberId = members.id
+    where (membershipStartMonth > (select min(month) from memberReports)
+      or membershipEndMonth is not null or absentMonths <> '[]')
+    and not (${buildRosterCondition(sql.ref('month'))}))`,
+};
+
 const selectCountRow = prepareQuery()((builder) =>
   builder.selectNoFrom(
     RECORD_KINDS.map(({ kind, tables }) => {
-      const tableCounts = tables.map((table) => sql`(select count(*) from ${sql.table(table)})`);
+      const tableCounts = tables.map(
+        (table) => DERIVED_COUNTS[table] ?? sql`(select count(*) from ${sql.table(table)})`,
+      );
       return sql<number>`${sql.join(tableCounts, sql` + `)}`.as(kind);
     }),
   ),

@@ -4,6 +4,7 @@ import path from 'node:path';
 import readExcelFile from 'read-excel-file/universal';
 
 import { selectTableNames } from '@/db/backup';
+import { insertSampleData } from '@/dev/sampleData';
 import { addMembers } from '@/services/congregation';
 import { getLockController } from '@/services/lock';
 import { saveReturnVisit } from '@/services/visits';
@@ -26,9 +27,16 @@ const UNEXPORTED_TABLES = [
   'images',
 ];
 
+const TABLES_WITH_DERIVED_COUNTS = {
+  entries: 'activityEntries',
+  visits: 'visits',
+  memberReports: 'memberReports',
+};
+
 /** Also the month sums, and settings with their history. */
 const UNCOUNTED_TABLES = [
   ...UNEXPORTED_TABLES,
+  ...Object.values(TABLES_WITH_DERIVED_COUNTS),
   'derivedMonthTotals',
   'carryOverChanges',
   'previousGoalTargets',
@@ -74,6 +82,29 @@ test('the counts start at zero and include a record of every kind', async () => 
   expect(await listCountsOtherThan(0)).toEqual([]);
   await saveMarkerRecords(context);
   expect(await listCountsOtherThan(1)).toEqual(['visits: 2', 'goals: 2', 'badges: 3', 'members: 2']);
+});
+
+test('derived counts equal the row counts, including reports outside a membership', async () => {
+  const { database } = context;
+  await insertSampleData(context, 'year');
+  const reports = await database
+    .selectFrom('memberReports')
+    .select('memberId')
+    .where('month', '=', '2026-06')
+    .execute();
+  const memberships = [
+    { membershipStartMonth: '2026-07' },
+    { membershipEndMonth: '2026-05' },
+    { absentMonths: '["2026-06"]' },
+  ];
+  for (const [index, membership] of memberships.entries())
+    await database.updateTable('members').set(membership).where('id', '=', reports[index].memberId).execute();
+
+  const recordCounts = await listRecordCounts(context);
+  for (const [kind, table] of Object.entries(TABLES_WITH_DERIVED_COUNTS)) {
+    const rows = await database.selectFrom(table).selectAll().execute();
+    expect(recordCounts).toContainEqual(expect.objectContaining({ kind, recordCount: rows.length }));
+  }
 });
 
 test('the workbook has all the typed text, with names and words instead of ids and codes', async () => {
