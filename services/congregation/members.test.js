@@ -152,6 +152,12 @@ test('the reporting month affects a status once it is closed or past its deadlin
     overdueMonth: '2026-11',
     notRegularMembers: [{ status: 'irregular' }, { status: 'inactive' }],
   });
+
+  await updateMember(context, memberId, { membershipEndMonth: '2026-12' });
+  expect(await getCongregationDashboard(context, '2026-12')).toMatchObject({
+    currentMemberCount: 1,
+    archivedMemberCount: 1,
+  });
 });
 
 test('renameGroup merges into an existing group and leaves closed months unchanged', async () => {
